@@ -1,0 +1,11 @@
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Playwright's launch options for the Chromium on PATH, or the one that CHROMIUM names. */
+export function chromiumOptions() {
+    const executablePath =
+        process.env.CHROMIUM ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    if (!executablePath) throw new Error('Chromium is not on PATH; install it, or set CHROMIUM to its location.');
+    return { executablePath };
+}
