@@ -1,0 +1,11 @@
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { recordOf } from './store.js';
+
+/**
+ * Runs `handler({ ...pathParameters, before, after, now })` when a document is written; a side that does not exist is
+ * null. Deliveries repeat and come in any order, so a handler works from what is stored now.
+ */
+export const onWritten = (document, handler, options = {}) =>
+    onDocumentWritten({ document, retry: true, ...options }, ({ params, data }) =>
+        handler({ ...params, before: recordOf(data.before), after: recordOf(data.after), now: Date.now() }),
+    );

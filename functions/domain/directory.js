@@ -1,0 +1,45 @@
+import { fold, search } from './words.js';
+
+const PAGE_SIZE = 500;
+
+export const FORMER_MEMBER = 'Former member';
+
+export const pageOf = (memberNumber) => String(Math.floor(memberNumber / PAGE_SIZE));
+
+/** One string a person: Firestore sends and decodes that several times faster than a map of fields. */
+export const toEntry = ({ number, name, photoKey, role, status, groupIds, orgUnitId, joinedAt }) =>
+    JSON.stringify([number, name, photoKey, role, status, groupIds, orgUnitId, joinedAt]);
+
+function toPerson([id, entry]) {
+    const [number, name, photoKey, role, status, groupIds, orgUnitId, joinedAt] = JSON.parse(entry);
+    return { id, number, name, photoKey, role, status, groupIds, orgUnitId, joinedAt, foldedName: fold(name) };
+}
+
+const unknown = (id) => ({
+    id,
+    name: FORMER_MEMBER,
+    photoKey: null,
+    role: 'volunteer',
+    status: 'removed',
+    groupIds: [],
+});
+
+const byName = (a, b) => (a.foldedName === b.foldedName ? a.number - b.number : a.foldedName < b.foldedName ? -1 : 1);
+
+/** Everyone who is or was a member, from the directory's pages. `active` is sorted by name. */
+export function openDirectory(pages) {
+    const people = pages.flatMap((page) => Object.entries(page.people).map(toPerson));
+    const byId = new Map(people.map((person) => [person.id, person]));
+    const byNumber = new Map(people.map((person) => [person.number, person]));
+    return {
+        active: people.filter((person) => person.status === 'active').sort(byName),
+        person: (id) => byId.get(id) ?? unknown(id),
+        numbered: (number) => byNumber.get(Number(number)),
+    };
+}
+
+export const searchPeople = (people, query) => search(people, query, (person) => person.foldedName);
+
+/** The name to show on what a person left behind. */
+export const bylineOf = ({ name, status }) =>
+    status === 'active' || name === FORMER_MEMBER ? name : `${name} (${FORMER_MEMBER})`;

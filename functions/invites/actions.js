@@ -1,0 +1,2 @@
+export { invitePeople, noteInvitesMailed, revokeInvite } from './invite.js';
+export { joinCommunity } from './join.js';

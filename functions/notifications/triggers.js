@@ -1,0 +1,4 @@
+import { onWritten } from '../core/trigger.js';
+import { spreadAnnouncement } from './announce.js';
+
+export const onAnnouncement = onWritten('announcements/{announcementId}', spreadAnnouncement);
