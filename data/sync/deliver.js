@@ -1,0 +1,52 @@
+import { doc, getDocFromServer, serverTimestamp, writeBatch } from 'firebase/firestore';
+import { DAY } from '../../functions/domain/time';
+import { ask } from '../ask';
+import { connection } from '../connection';
+import { resolveValues } from './values';
+
+export const MARKER_LIFETIME = 30 * DAY;
+
+const LANDED = { outcome: 'landed' };
+const UNKNOWN = { outcome: 'unknown' };
+const refused = (reason) => ({ outcome: 'refused', reason });
+
+const fromServer = (...path) => getDocFromServer(doc(connection.db, ...path));
+
+const WRITERS = {
+    set: (batch, ref, data) => batch.set(ref, data),
+    merge: (batch, ref, data) => batch.set(ref, data, { merge: true }),
+    update: (batch, ref, data) => batch.update(ref, data),
+    delete: (batch, ref) => batch.delete(ref),
+};
+
+async function explainDenial(userId, entry) {
+    // A marker can be created only once, so a denial with its marker in place is a repeat of a write that landed.
+    if ((await fromServer('users', userId, 'ops', entry.id)).exists()) return LANDED;
+    const member = entry.communityId && (await fromServer('communities', entry.communityId, 'members', userId));
+    const hasLeft = member && member.get('status') !== 'active';
+    return refused(hasLeft ? 'You are no longer a member of this community.' : entry.ifRefused);
+}
+
+async function deliverWrite(userId, entry) {
+    const { mode, path, data = null } = entry.write;
+    try {
+        const batch = writeBatch(connection.db);
+        const fields = resolveValues(data, { serverTime: serverTimestamp, instant: (millis) => new Date(millis) });
+        WRITERS[mode](batch, doc(connection.db, path), fields);
+        const expiresAt = new Date(Date.now() + MARKER_LIFETIME);
+        await batch.set(doc(connection.db, 'users', userId, 'ops', entry.id), { expiresAt }).commit();
+        return LANDED;
+    } catch {
+        // Firestore retries whatever can be retried, so a rejection is final.
+        return explainDenial(userId, entry).catch(() => UNKNOWN);
+    }
+}
+
+const deliverCall = ({ call, communityId }) =>
+    ask(call.action, { ...call.input, communityId }).then(
+        () => LANDED,
+        (refusal) => (refusal.code === 'unavailable' ? UNKNOWN : refused(refusal.message)),
+    );
+
+/** Sends an outbox entry, at most once in effect. The outcome is 'landed', 'refused' with a reason, or 'unknown'. */
+export const deliver = (userId, entry) => (entry.write ? deliverWrite(userId, entry) : deliverCall(entry));

@@ -1,0 +1,109 @@
+import { listen } from './listen';
+import { openSavedCopies } from './savedCopies';
+
+// A listener outlives its screen briefly, so that going back reads nothing again.
+const LINGER = 30_000;
+
+/** `data` is undefined until there is some. `problem` is 'offline', 'denied' or 'failed'. */
+export const WAITING = { data: undefined, problem: null, confirmed: false };
+
+const feeds = new Map();
+let copies = null;
+
+/** The shared, live state of one source: its saved copy first, then whatever the server says. */
+class Feed {
+    state = WAITING;
+    #watchers = new Set();
+    #stopListening = null;
+    #idleTimer = null;
+
+    constructor(key, source) {
+        this.key = key;
+        this.source = source;
+        this.copyKey = source.keepAs ?? key;
+        this.#closeWhenIdle();
+    }
+
+    watch(watcher) {
+        clearTimeout(this.#idleTimer);
+        this.#watchers.add(watcher);
+        if (!this.#stopListening) this.#open();
+        return () => {
+            this.#watchers.delete(watcher);
+            if (this.#watchers.size === 0) this.#closeWhenIdle();
+        };
+    }
+
+    /** Data to show until the server answers. */
+    prime(data) {
+        if (!this.state.confirmed) this.#publish({ ...WAITING, data });
+    }
+
+    retry() {
+        if (!this.state.problem) return;
+        this.#stopListening?.();
+        this.#open();
+    }
+
+    close() {
+        clearTimeout(this.#idleTimer);
+        this.#stopListening?.();
+        this.#stopListening = null;
+        if (feeds.get(this.key) === this) feeds.delete(this.key);
+    }
+
+    #closeWhenIdle() {
+        this.#idleTimer = setTimeout(() => this.close(), LINGER);
+    }
+
+    async #open() {
+        if (this.state.problem) this.#publish(WAITING);
+        this.#stopListening = listen(
+            this.source,
+            (result) => this.#receive(result),
+            (error) => this.#fail(error),
+        );
+        const saved = await copies?.load(this.copyKey);
+        if (saved) this.prime(saved.data);
+    }
+
+    #receive({ data, fromCache, hasPendingWrites }) {
+        if (fromCache && !this.state.confirmed) {
+            // Firestore's cache starts empty and holds only scraps until the server has answered once.
+            if (this.state.data !== undefined) return;
+            const hasSome = data !== null && data.length !== 0;
+            this.#publish(hasSome ? { ...WAITING, data } : { ...WAITING, problem: 'offline' });
+            return;
+        }
+        this.#publish({ data, problem: null, confirmed: true });
+        if (!hasPendingWrites && this.source.keep !== false) copies?.save(this.copyKey, data, this.source);
+    }
+
+    #fail({ code }) {
+        this.#stopListening = null;
+        if (code !== 'permission-denied') return this.#publish({ ...this.state, problem: 'failed' });
+        copies?.forget((key) => key.endsWith(this.copyKey));
+        this.#publish({ data: undefined, problem: 'denied', confirmed: true });
+    }
+
+    #publish(state) {
+        this.state = state;
+        for (const watcher of this.#watchers) watcher();
+    }
+}
+
+export function feedFor(source) {
+    const key = JSON.stringify(source);
+    if (!feeds.has(key)) feeds.set(key, new Feed(key, source));
+    return feeds.get(key);
+}
+
+/** Drops everything that was read for one person, and opens the next one's saved copies. */
+export async function switchFeedsTo(userId) {
+    for (const feed of feeds.values()) feed.close();
+    const previous = copies;
+    copies = userId && openSavedCopies(userId);
+    await previous?.forget();
+}
+
+export const forgetCopies = (matches) => copies?.forget(matches);

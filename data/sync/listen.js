@@ -1,0 +1,82 @@
+import { chunk } from 'es-toolkit/array';
+import * as firestore from 'firebase/firestore';
+import { toRecord } from '../../functions/domain/records';
+import { connection } from '../connection';
+import { arrange, isDocument } from './source';
+
+const MAX_DISJUNCTIONS = 30;
+
+const recordOf = (snapshot) => toRecord(snapshot.id, snapshot.data({ serverTimestamps: 'estimate' }));
+
+function toQuery({ path, everywhere, where = [], orderBy = [], limit }) {
+    return firestore.query(
+        (everywhere ? firestore.collectionGroup : firestore.collection)(connection.db, path),
+        ...where.map((filter) => firestore.where(...filter)),
+        ...orderBy.map((order) => firestore.orderBy(...order)),
+        ...(limit ? [firestore.limit(limit)] : []),
+    );
+}
+
+/** A member of many groups has more keys than one query may name. */
+function split(source) {
+    const filterWith = (wanted) => source.where?.find(([, operator]) => operator === wanted);
+    const anyOf = filterWith('array-contains-any');
+    if (!anyOf) return [source];
+    const [field, operator, keys] = anyOf;
+    const keysPerQuery = Math.floor(MAX_DISJUNCTIONS / (filterWith('in')?.[2].length ?? 1));
+    return chunk(keys, keysPerQuery).map((part) => ({
+        ...source,
+        where: source.where.map((filter) => (filter === anyOf ? [field, operator, part] : filter)),
+    }));
+}
+
+function listenToQuery(source, onResult, onError) {
+    // Unchanged documents keep their record, so that their rows do not render again.
+    const records = new Map();
+    const onSnapshot = (snapshot) => {
+        for (const { type, doc } of snapshot.docChanges()) {
+            if (type === 'removed') records.delete(doc.ref.path);
+            else records.set(doc.ref.path, recordOf(doc));
+        }
+        onResult({ data: snapshot.docs.map((doc) => records.get(doc.ref.path)), ...snapshot.metadata });
+    };
+    return firestore.onSnapshot(toQuery(source), { includeMetadataChanges: true }, onSnapshot, onError);
+}
+
+/** Calls `onResult({ data, fromCache, hasPendingWrites })` as a source changes. Returns the function that stops it. */
+export function listen(source, onResult, onError) {
+    if (isDocument(source)) {
+        const onSnapshot = (snapshot) => onResult({ data: recordOf(snapshot), ...snapshot.metadata });
+        const ref = firestore.doc(connection.db, source.path);
+        return firestore.onSnapshot(ref, { includeMetadataChanges: true }, onSnapshot, onError);
+    }
+
+    const parts = split(source);
+    if (parts.length === 1) return listenToQuery(source, onResult, onError);
+
+    const results = parts.map(() => null);
+    const onPart = (index) => (result) => {
+        results[index] = result;
+        if (results.includes(null)) return;
+        const rows = results.flatMap(({ data }) => data);
+        onResult({
+            data: arrange(source, rows).slice(0, source.limit),
+            fromCache: results.some(({ fromCache }) => fromCache),
+            hasPendingWrites: results.some(({ hasPendingWrites }) => hasPendingWrites),
+        });
+    };
+    const stops = parts.map((part, index) => listenToQuery(part, onPart(index), onError));
+    return () => stops.forEach((stop) => stop());
+}
+
+/** Reads a source once, from the server. */
+export async function fetchOnce(source) {
+    if (isDocument(source))
+        return recordOf(await firestore.getDocFromServer(firestore.doc(connection.db, source.path)));
+    const snapshots = await Promise.all(split(source).map((part) => firestore.getDocsFromServer(toQuery(part))));
+    const rows = snapshots.flatMap((snapshot) => snapshot.docs.map(recordOf));
+    return arrange(source, rows).slice(0, source.limit);
+}
+
+/** Counts on the server, at one read for each thousand documents. */
+export const countOnce = async (source) => (await firestore.getCountFromServer(toQuery(source))).data().count;

@@ -1,0 +1,49 @@
+import { personalStorage } from '../../utils/deviceStorage';
+
+// Android gives an app 6 MB and Safari 2.5 million characters; the rest is kept for the outbox and drafts.
+const MAX_CHARACTERS = 2_000_000;
+const SAVE_DELAY = 200;
+
+/** The last data seen of each source, for showing at once and while offline. The least recently saved go first. */
+export function openSavedCopies(userId) {
+    const storage = personalStorage(userId, 'copies');
+    const unsaved = new Map();
+
+    async function trim() {
+        const sizes = await storage.entries('size/');
+        sizes.sort(([, a], [, b]) => b.essential - a.essential || b.savedAt - a.savedAt);
+        let total = 0;
+        for (const [sizeKey, { characters }] of sizes) {
+            total += characters;
+            if (total > MAX_CHARACTERS) await storage.remove(sizeKey, sizeKey.replace('size/', 'data/'));
+        }
+    }
+
+    function forget(matches = () => true) {
+        for (const key of unsaved.keys()) if (matches(key)) unsaved.delete(key);
+        return storage.removeWhere(matches);
+    }
+
+    async function flush() {
+        const writes = [...unsaved].flatMap(([key, { data, essential }]) => [
+            storage.set(`data/${key}`, { data }),
+            storage.set(`size/${key}`, {
+                characters: JSON.stringify(data).length + 2 * key.length,
+                savedAt: Date.now(),
+                essential,
+            }),
+        ]);
+        unsaved.clear();
+        // On a full device the copies give way, since they can be fetched again.
+        await Promise.all(writes).then(trim, () => forget());
+    }
+
+    return {
+        load: (key) => storage.get(`data/${key}`),
+        save(key, data, { essential = false }) {
+            if (unsaved.size === 0) setTimeout(flush, SAVE_DELAY);
+            unsaved.set(key, { data, essential });
+        },
+        forget,
+    };
+}
