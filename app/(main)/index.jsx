@@ -1,0 +1,1 @@
+export { LastCommunity as default } from '../../components/shell/LastCommunity';

@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
+import { deferred } from '../../components/ui/deferred';
+import { safeNext } from '../../utils/links';
+
+const FinishSignInScreen = deferred(() => import('../../components/welcome/screens'), 'FinishSignInScreen');
+
+export default function FinishSignInRoute() {
+    const { oobCode = '', next } = useLocalSearchParams();
+    return <FinishSignInScreen key={oobCode} oobCode={oobCode} next={safeNext(next)} />;
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useMembership } from '../../data/membership';
+import { IconButton } from '../ui/IconButton';
+import { ChoiceSheet } from '../ui/SelectField';
+
+/** Narrows a list to one of `groups`. `wider` are the choices above them; the first is the list unfiltered. */
+export function GroupFilter({ groups, wider = [{ value: null, label: 'All groups' }], value, onChange }) {
+    const membership = useMembership();
+    const [open, setOpen] = useState(false);
+    const options = [
+        ...wider,
+        ...(groups ?? membership.groups.all).map(({ id, name }) => ({ value: id, label: name })),
+    ];
+    if (options.length === 1) return null;
+    return (
+        <>
+            <IconButton
+                icon="funnel-outline"
+                label="Filter by group"
+                look={value === wider[0].value ? 'outline' : 'filled'}
+                onPress={() => setOpen(true)}
+            />
+            {open && (
+                <ChoiceSheet
+                    title="Filter by group"
+                    options={options}
+                    value={value}
+                    onChange={onChange}
+                    onClose={() => setOpen(false)}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,40 @@
+import { ScrollView, View } from 'react-native';
+import { useIsDesk } from '../../context/useIsDesk';
+import { useNow } from '../../context/useNow';
+import { formatInstant } from '../../utils/dates';
+import { useComposeAction, Wall } from '../posts/Wall';
+import { TopScreen } from '../shell/TopScreen';
+import { GettingStarted } from './GettingStarted';
+
+function ComingUp() {
+    return null;
+}
+
+export function HomeScreen() {
+    const isDesk = useIsDesk();
+    const today = formatInstant(useNow(), 'longDay');
+    const compose = useComposeAction();
+    const header = (
+        <>
+            <GettingStarted />
+            {!isDesk && <ComingUp />}
+        </>
+    );
+    return (
+        <TopScreen section="" title="Home" eyebrow={today} headline="The wall" create={compose}>
+            <View className="flex-1 flex-row">
+                <View className="flex-1">
+                    <Wall header={header} />
+                </View>
+                {isDesk && (
+                    <ScrollView
+                        className="w-[36%] max-w-[420px] grow-0 border-l border-line"
+                        contentContainerClassName="gap-4 px-6 py-7"
+                    >
+                        <ComingUp />
+                    </ScrollView>
+                )}
+            </View>
+        </TopScreen>
+    );
+}

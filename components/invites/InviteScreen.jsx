@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import * as v from 'valibot';
+import { inviteAndMail } from '../../data/invites';
+import { hrefTo } from '../../data/session';
+import { inviteesSchema, readAddresses } from '../../functions/domain/invites';
+import { countPeople, excerpt } from '../../functions/domain/words';
+import { DetailScreen } from '../shell/DetailScreen';
+import { Page } from '../ui/Page';
+import { SubmitButton } from '../ui/SubmitButton';
+import { EMAIL_KEYBOARD, TextField } from '../ui/TextField';
+import { useForm } from '../ui/useForm';
+import { GroupChoice } from './GroupChoice';
+import { JoinCodeCard } from './JoinCodeCard';
+import { tellOutcome } from './wording';
+
+const schema = v.object({
+    people: v.pipe(
+        v.string(),
+        v.transform(readAddresses),
+        v.check(
+            ({ unread }) => unread.length === 0,
+            ({ input }) => `“${excerpt(input.unread[0], 60)}” is not an e-mail address.`,
+        ),
+        v.transform(({ people }) => people),
+        inviteesSchema,
+    ),
+    groupIds: v.array(v.string()),
+});
+
+export function InviteScreen({ groupId }) {
+    const form = useForm({
+        initial: { people: '', groupIds: groupId ? [groupId] : [] },
+        schema,
+        draft: 'invite',
+        async onSubmit({ people, groupIds }) {
+            tellOutcome(await inviteAndMail(people.map((person) => ({ ...person, groupIds }))));
+            router.dismissTo(hrefTo('roster?show=invited'));
+        },
+    });
+    const count = new Set(readAddresses(form.values.people).people.map(({ email }) => email)).size;
+    return (
+        <DetailScreen
+            label="Invite people"
+            parent="roster"
+            footer={<SubmitButton form={form} title={count ? `Invite ${countPeople(count)}` : 'Invite'} />}
+        >
+            <Page>
+                <TextField
+                    label="E-mail addresses"
+                    placeholder={'pat@example.org\nSam Lee <sam@example.org>'}
+                    hint="One or many, apart by commas or lines. Each person gets a link and a code that works for 14 days."
+                    lines={4}
+                    {...EMAIL_KEYBOARD}
+                    {...form.field('people')}
+                />
+                <GroupChoice {...form.field('groupIds')} />
+                <JoinCodeCard />
+            </Page>
+        </DetailScreen>
+    );
+}

@@ -1,0 +1,82 @@
+import { View } from 'react-native';
+import { useAddressOf } from '../../data/members';
+import { useMembership } from '../../data/membership';
+import { hrefTo } from '../../data/session';
+import { FORMER_MEMBER } from '../../functions/domain/directory';
+import { plural } from '../../functions/domain/words';
+import { formatInstant } from '../../utils/dates';
+import { DetailScreen } from '../shell/DetailScreen';
+import { Avatar } from '../ui/Avatar';
+import { RowCard } from '../ui/Card';
+import { IconTile } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Page } from '../ui/Page';
+import { Row } from '../ui/Row';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { copyText } from '../ui/toast';
+import { MemberControls } from './MemberControls';
+import { RoleTag } from './RoleTag';
+
+function MemberFacts({ person }) {
+    const { groups } = useMembership();
+    const address = useAddressOf(person.id);
+    return (
+        <RowCard>
+            <Row
+                leading={<IconTile name="sparkles-outline" tone="good" />}
+                title={formatInstant(person.joinedAt, 'month')}
+                detail="Member since"
+                divided={false}
+            />
+            {address && (
+                <Row
+                    leading={<IconTile name="mail-outline" />}
+                    title={address}
+                    detail="Seen only by organizers and admins"
+                    aside={
+                        <IconButton
+                            icon="copy-outline"
+                            label="Copy address"
+                            look="bare"
+                            onPress={() => copyText(address, 'Address')}
+                        />
+                    }
+                />
+            )}
+            {groups.among(person.groupIds).map((group) => (
+                <Row
+                    key={group.id}
+                    href={hrefTo(`groups/${group.id}`)}
+                    leading={<IconTile name="people-outline" tone="warn" />}
+                    title={group.name}
+                    detail={plural(group.members.length, 'member')}
+                />
+            ))}
+        </RowCard>
+    );
+}
+
+export function MemberScreen({ userId }) {
+    const person = useMembership().directory.person(userId);
+    const isActive = person.status === 'active';
+    return (
+        <DetailScreen label="Member" title={person.name} parent="roster" glow>
+            <Page>
+                <View className="items-center gap-3 pb-2">
+                    <Avatar person={person} size={96} />
+                    <Text variant="title" level={1} className="max-w-full text-center">
+                        {person.name}
+                    </Text>
+                    {isActive ? <RoleTag role={person.role} /> : <Tag label={FORMER_MEMBER} tone="soft" />}
+                </View>
+                {isActive && (
+                    <>
+                        <MemberFacts person={person} />
+                        <MemberControls person={person} />
+                    </>
+                )}
+            </Page>
+        </DetailScreen>
+    );
+}

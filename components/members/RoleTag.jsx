@@ -1,0 +1,6 @@
+import { ROLE_NAMES } from '../../functions/domain/permissions';
+import { Tag } from '../ui/Tag';
+
+const TONES = { volunteer: 'soft', organizer: 'accent', admin: 'plum' };
+
+export const RoleTag = ({ role }) => <Tag label={ROLE_NAMES[role]} tone={TONES[role]} />;

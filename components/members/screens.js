@@ -1,0 +1,3 @@
+export { InviteScreen } from '../invites/InviteScreen';
+export { MemberScreen } from './MemberScreen';
+export { RosterScreen } from './RosterScreen';

@@ -1,0 +1,36 @@
+import { Redirect, router, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useProfile } from '../../data/profile';
+import { startPush } from '../../data/push';
+import { hrefIn, useSession } from '../../data/session';
+import { onRefusal } from '../../data/sync/outbox';
+import { onNotificationPress } from '../../utils/localNotifications';
+import { deferred } from '../ui/deferred';
+import { toast } from '../ui/toast';
+import { Opening } from './WelcomeScreen';
+
+const NameScreen = deferred(() => import('../welcome/screens'), 'NameScreen');
+
+function SignedIn({ userId, children }) {
+    const profile = useProfile();
+    useEffect(() => startPush(userId), [userId]);
+    useEffect(() => onNotificationPress(({ communityId, path }) => router.navigate(hrefIn(communityId, path))), []);
+    useEffect(() => onRefusal(({ label, reason }) => toast.problem(`${label} was not sent. ${reason}`)), []);
+
+    if (profile.data === undefined) return <Opening live={profile} />;
+    return profile.data ? children : <NameScreen />;
+}
+
+/** Lets in people who are signed in and have a name. The address that a visitor came for survives their sign-in. */
+export function AccountGate({ children }) {
+    const userId = useSession((session) => session.user?.id);
+    const href = useUnstableGlobalHref();
+    // Whoever signs in after a sign-out starts afresh.
+    const [next] = useState(userId ? '/' : href);
+    if (!userId) return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />;
+    return (
+        <SignedIn key={userId} userId={userId}>
+            {children}
+        </SignedIn>
+    );
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { useIsDesk } from '../../context/useIsDesk';
+import { Glow } from '../ui/Glow';
+import { EmptyState } from '../ui/states';
+import { PageTitle } from './PageTitle';
+import { useCurrentSection } from './sections';
+import { InPaneContext } from './TopScreen';
+
+/** The sections whose list stays beside their other screens at a desk. */
+const PANES = {};
+
+export function ListPane() {
+    const pane = PANES[useCurrentSection()];
+    if (!pane) return null;
+    return (
+        <View className="w-[36%] min-w-[330px] max-w-[420px] border-r border-line">
+            <InPaneContext value>
+                <pane.Screen />
+            </InPaneContext>
+        </View>
+    );
+}
+
+/** Such a section's first screen: its list on a phone, and at a desk the space that waits beside the list. */
+export function SectionStart({ section }) {
+    const { Screen, name, prompt } = PANES[section];
+    if (!useIsDesk()) return <Screen />;
+    return (
+        <View className="flex-1 justify-center bg-page">
+            <PageTitle title={name} />
+            <Glow />
+            <EmptyState {...prompt} />
+        </View>
+    );
+}

@@ -1,0 +1,61 @@
+import { useSegments } from 'expo-router';
+import { useMembership } from '../../data/membership';
+import { useInboxBadge } from '../../data/notifications';
+import { hasRole } from '../../functions/domain/permissions';
+
+/** Each `path` is the first part of a section's addresses. */
+export const TABS = [
+    { path: '', label: 'Home', icon: 'home', fill: 'bg-fill-blue' },
+    { path: 'events', label: 'Events', icon: 'calendar', fill: 'bg-fill-purple' },
+    { path: 'tasks', label: 'Tasks', icon: 'checkbox', fill: 'bg-fill-teal' },
+    { path: 'chat', label: 'Chat', icon: 'chatbubbles', fill: 'bg-fill-amber' },
+];
+
+export const MORE = { path: 'more', label: 'More', icon: 'grid', fill: 'bg-fill-slate' };
+
+export const INBOX = { path: 'notifications', label: 'Notifications', icon: 'notifications' };
+
+const COMMUNITY_SECTIONS = [
+    { path: 'groups', label: 'Groups', icon: 'people', tone: 'warn', detail: 'Teams, places and projects' },
+    { path: 'roster', label: 'Roster', icon: 'id-card', tone: 'accent', detail: 'Everyone in the community' },
+    { path: 'albums', label: 'Albums', icon: 'images', tone: 'plum', detail: 'Photos from what you did together' },
+    {
+        path: 'approvals',
+        label: 'Approvals',
+        icon: 'shield-checkmark',
+        tone: 'good',
+        detail: 'Ask for a sign-off, or give one',
+    },
+    { path: 'structure', label: 'Org structure', icon: 'git-network', tone: 'accent', detail: 'Who leads what' },
+    {
+        path: 'reports',
+        label: 'Reports',
+        icon: 'flag',
+        tone: 'bad',
+        detail: 'What members have flagged',
+        role: 'organizer',
+    },
+    {
+        path: 'settings',
+        label: 'Settings',
+        icon: 'settings',
+        tone: 'soft',
+        detail: 'Privacy, permissions and approval chains',
+        role: 'admin',
+    },
+];
+
+export function useCommunitySections() {
+    const { me } = useMembership();
+    return COMMUNITY_SECTIONS.filter(({ role = 'volunteer' }) => hasRole(me, role));
+}
+
+export function useCurrentSection() {
+    const segments = useSegments();
+    return segments[segments.indexOf('[community]') + 1] ?? '';
+}
+
+/** What is new in each section, by its path. */
+export function useBadges() {
+    return { notifications: useInboxBadge() };
+}

@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+
+export const withBadge = (label, count) => (count ? `${label}, ${count} new` : label);
+
+/** A count of new things. A control that has a label says the count there; see `withBadge`. */
+export function Badge({ count, className = '' }) {
+    if (!count) return null;
+    return (
+        <View className={`min-h-5 min-w-5 items-center justify-center rounded-full bg-fill-red px-1.5 ${className}`}>
+            <Text variant="nameTag" tone="white">
+                {count > 99 ? '99+' : count}
+            </Text>
+        </View>
+    );
+}

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { ClockBox } from './ClockBox';
+import { Field } from './Field';
+
+/** A wall-clock `{ date, time }`; functions/domain/wallClock.js turns it into an instant. */
+export function DateTimeField({ label, value, onChange, error, hint, dateOnly = false, trailing }) {
+    const box = (part) => ({
+        part,
+        label: `${label} ${part}`,
+        value: value[part],
+        onChange: (next) => onChange({ ...value, [part]: next }),
+        error,
+    });
+    return (
+        <Field label={label} error={error} hint={hint}>
+            <View className="flex-row flex-wrap items-center gap-2.5">
+                <ClockBox {...box('date')} className="grow basis-40" />
+                {!dateOnly && <ClockBox {...box('time')} className="grow basis-28" />}
+                {trailing}
+            </View>
+        </Field>
+    );
+}

@@ -1,0 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+import { usePalette } from '../../context/ThemeContext';
+import { TONES } from './tones';
+
+export function Icon({ name, tone = 'ink', size = 20 }) {
+    return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
+}
+
+export function IconTile({ name, tone = 'accent', large = false }) {
+    const shape = large ? 'h-16 w-16 rounded-[22px]' : 'h-10 w-10 rounded-[14px]';
+    return (
+        <View className={`items-center justify-center ${shape} ${TONES[tone].tint}`}>
+            <Icon name={name} tone={tone} size={large ? 30 : 20} />
+        </View>
+    );
+}

@@ -1,0 +1,57 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { use } from 'react';
+import { View } from 'react-native';
+import { Boundary } from './Boundary';
+import { Notice } from './Notice';
+import { Column, PageContext } from './Page';
+import { Unloaded } from './states';
+
+const NO_ROWS = [];
+const FILL = { flex: 1, minHeight: 0 };
+const UNREADABLE = <Notice tone="soft" icon="alert-circle-outline" text="This item can’t be shown." />;
+
+const idOf = (item) => item.id;
+
+const Item = ({ render, item, index }) => render(item, index);
+
+/**
+ * The scrolling body of a screen that is a list of any length: `header`, then the rows of `data` or of a `live`
+ * source, or else its skeleton, problem or `empty` state. Rows have ids. `cards` sets them apart.
+ */
+export function List({ live, data = live?.data, header, footer, empty, renderItem, cards = false, ...props }) {
+    const { masthead, bottomSpace } = use(PageContext);
+    return (
+        <LegendList
+            style={FILL}
+            data={data ?? NO_ROWS}
+            extraData={renderItem}
+            keyExtractor={idOf}
+            recycleItems={false}
+            estimatedItemSize={cards ? 150 : 62}
+            keyboardShouldPersistTaps="handled"
+            onEndReached={live?.loadMore}
+            renderItem={({ item, index }) => (
+                <Column className={cards ? 'pb-3' : ''}>
+                    <Boundary fallback={UNREADABLE}>
+                        <Item render={renderItem} item={item} index={index} />
+                    </Boundary>
+                </Column>
+            )}
+            ListHeaderComponent={
+                <Column className="gap-3 pb-3 pt-2">
+                    {masthead}
+                    {header}
+                </Column>
+            }
+            ListFooterComponent={
+                <Column>
+                    {!data && <Unloaded live={live} />}
+                    {data?.length === 0 && empty}
+                    {footer}
+                    <View style={{ height: bottomSpace }} />
+                </Column>
+            }
+            {...props}
+        />
+    );
+}

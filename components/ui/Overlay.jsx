@@ -1,0 +1,42 @@
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { ToastHost } from './ToastHost';
+
+/** A layer over the whole app that traps the focus, and closes on Escape or Android's Back. */
+export function Overlay({ label, onClose, children }) {
+    return (
+        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+            <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50">
+                {children}
+            </KeyboardAvoidingView>
+            <ToastHost inOverlay />
+        </Modal>
+    );
+}
+
+/** The area around a dialog or sheet. It takes no focus, since Close and Escape do the same. */
+export function Backdrop({ onPress }) {
+    return (
+        <View
+            aria-hidden
+            className="absolute inset-0"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onPress}
+        />
+    );
+}
+
+export function Dialog({ label, onClose, width = 520, children }) {
+    return (
+        <Overlay label={label} onClose={onClose}>
+            <View className="flex-1 items-center justify-center p-5">
+                <Backdrop onPress={onClose} />
+                <View
+                    className="max-h-full w-full overflow-hidden rounded-card border border-line bg-page"
+                    style={{ maxWidth: width }}
+                >
+                    {children}
+                </View>
+            </View>
+        </Overlay>
+    );
+}

@@ -1,0 +1,23 @@
+import { Text as NativeText } from 'react-native';
+import { TONES } from './tones';
+
+// Sizes are in rem, so that they follow a browser's text size as they follow a phone's.
+const VARIANTS = {
+    display: 'font-grotesk-bold text-[2.125rem] leading-[2.5rem] tracking-[-1.5px] uppercase',
+    title: 'font-grotesk-bold text-[1.75rem] leading-[2.125rem] tracking-[-0.5px]',
+    heading: 'font-grotesk-bold text-[1.125rem] leading-[1.5rem]',
+    strong: 'font-grotesk-bold text-[0.9375rem] leading-[1.3125rem]',
+    body: 'font-grotesk text-[1rem] leading-[1.4375rem]',
+    small: 'font-grotesk text-[0.8125rem] leading-[1.1875rem]',
+    smallStrong: 'font-grotesk-bold text-[0.8125rem] leading-[1.1875rem]',
+    button: 'font-grotesk-bold text-[0.8125rem] leading-[1.125rem] tracking-[0.5px] uppercase',
+    label: 'font-grotesk-bold text-[0.6875rem] leading-[1rem] tracking-[1.5px] uppercase',
+    tag: 'font-grotesk-bold text-[0.6875rem] leading-[1rem] tracking-[0.6px] uppercase',
+    nameTag: 'font-grotesk-bold text-[0.75rem] leading-[1rem]',
+};
+
+/** All text. `level` makes it a heading. */
+export function Text({ variant = 'body', tone = 'ink', level, className = '', ...props }) {
+    const heading = level && { role: 'heading', 'aria-level': level };
+    return <NativeText className={`${VARIANTS[variant]} ${TONES[tone].text} ${className}`} {...heading} {...props} />;
+}

@@ -1,0 +1,2 @@
+// Everything that needs reanimated or gesture-handler loads through this one file, and so stays out of the first download.
+export { SlidingPanel } from './SlidingPanel';

@@ -1,0 +1,58 @@
+import { useRef, useState } from 'react';
+import { useDraft } from '../../context/useDraft';
+import { newId } from '../../data/ids';
+import { check } from '../../functions/domain/fields';
+import { attempt } from './toast';
+
+const asTyped = (values) => values;
+
+/**
+ * A form whose values, passed through `toInput`, are checked by the schema that the server uses. Errors show from the
+ * first try on, each at its field, the server's too. `onSubmit(input, requestId)` gets the same request id until it
+ * succeeds; it returns false to stay in the form. With a `draft` name the values are kept on the device till then.
+ */
+export function useForm({ initial, schema, toInput = asTyped, draft: draftName, onSubmit }) {
+    const draft = useDraft(draftName, initial);
+    const [tried, setTried] = useState(false);
+    const [refused, setRefused] = useState(null);
+    const requestId = useRef(null);
+    const sending = useRef(null);
+
+    const values = draft.value;
+    const errors = { ...(tried && check(schema, toInput(values)).errors), ...refused };
+
+    function set(changes) {
+        setRefused(null);
+        draft.setValue((current) => ({ ...current, ...changes }));
+    }
+
+    function reset() {
+        requestId.current = null;
+        setTried(false);
+        draft.discard();
+    }
+
+    function showAtField(error) {
+        if (!(error.field in toInput(values))) throw error;
+        setRefused({ [error.field]: error.message });
+        return false;
+    }
+
+    async function send() {
+        setTried(true);
+        const { output } = check(schema, toInput(values));
+        if (!output) return;
+        if (!requestId.current) requestId.current = newId();
+        const outcome = await Promise.resolve(onSubmit(output, requestId.current)).catch(showAtField);
+        if (outcome !== false) reset();
+    }
+
+    function submit() {
+        if (!sending.current) sending.current = attempt(send).finally(() => (sending.current = null));
+        return sending.current;
+    }
+
+    const field = (name) => ({ value: values[name], error: errors[name], onChange: (value) => set({ [name]: value }) });
+
+    return { values, errors, set, field, submit, reset, restored: draft.restored };
+}
