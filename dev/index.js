@@ -1,0 +1,4 @@
+import { start } from '../start';
+import { localServices } from './standIns/localServices';
+
+start(localServices());

@@ -1,0 +1,60 @@
+// `npm run screenshots -- [scene names]` pictures the sample community on phone and desk, light and dark.
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { chromium } from '@playwright/test';
+import { chromiumOptions } from '../../scripts/chromium.mjs';
+import { portsFrom } from '../addresses.mjs';
+import { buildApp, serveBuiltApp } from '../runner/builtApp.mjs';
+import { LOCAL_FOLDER, startEmulators } from '../runner/emulators.mjs';
+import { runUntilDone } from '../runner/lifetime.mjs';
+import { DEVICES, originOf, signIn } from '../runner/visitors.mjs';
+
+const OUTPUT = path.join(LOCAL_FOLDER, 'screenshots');
+const SETTLE = 700;
+
+/** A scene is `{ name, as, at, act }`: who looks (null for nobody), at which address, after doing what on the page. */
+async function scenesNamed(names) {
+    const files = readdirSync(path.join(import.meta.dirname, 'scenes'));
+    const scenes = (await Promise.all(files.map((file) => import(`./scenes/${file}`)))).flatMap(
+        (module) => module.scenes,
+    );
+    return scenes.filter((scene) => names.length === 0 || names.some((name) => scene.name.startsWith(name)));
+}
+
+async function picture(page, { name, at, act }, device, sample) {
+    await page.goto(at.startsWith('/') ? at : `/c/${sample.communityId}/${at}`);
+    await page.getByRole('heading').first().waitFor();
+    await act?.(page, sample);
+    await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+    for (const colorScheme of ['light', 'dark']) {
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(SETTLE);
+        await page.screenshot({ path: path.join(OUTPUT, `${name}-${device}-${colorScheme}.png`) });
+    }
+}
+
+async function pictureAll(browser, device, scenes, sample) {
+    const pages = new Map();
+    for (const { as = 'dana', ...scene } of scenes) {
+        if (!pages.has(as)) {
+            const options = { baseURL: originOf('app'), reducedMotion: 'reduce', serviceWorkers: 'block' };
+            pages.set(as, await browser.newPage({ ...DEVICES[device], ...options }));
+            if (as) await signIn(pages.get(as), sample.people[as], '/');
+        }
+        await picture(pages.get(as), scene, device, sample).catch((error) =>
+            console.error(`${scene.name} (${device}): ${error.message}`),
+        );
+    }
+}
+
+await runUntilDone(async (atExit) => {
+    const ports = portsFrom(process.env.GOODTURN_PORT ?? 8300);
+    await Promise.all([startEmulators({ ports, atExit }), buildApp()]);
+    await serveBuiltApp({ ports, atExit });
+    const sample = await (await import('../sample/seed.mjs')).seedSample();
+    const scenes = await scenesNamed(process.argv.slice(2));
+    const browser = await chromium.launch(chromiumOptions());
+    atExit(() => browser.close());
+    await Promise.all(Object.keys(DEVICES).map((device) => pictureAll(browser, device, scenes, sample)));
+    console.log(`The pictures are in ${path.relative('', OUTPUT)}.`);
+});

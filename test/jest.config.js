@@ -1,0 +1,42 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+const UNCOMPILED = [
+    'react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    'standard-navigation',
+    'nativewind',
+    '@gorhom',
+    '@likashefqet',
+    '@notifee',
+    'firebase',
+    '@firebase/(?!firestore)',
+];
+
+const projectFor = (platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: `${import.meta.dirname}/..`,
+    testMatch: ['<rootDir>/test/native/*.test.jsx'],
+    modulePathIgnorePatterns: ['<rootDir>/.local/'],
+    testEnvironment: '<rootDir>/test/support/native/environment.mjs',
+    setupFilesAfterEnv: ['<rootDir>/test/support/native/nativeModules.js'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: {
+        '\\.m?[jt]sx?$': [
+            'babel-jest',
+            {
+                caller: { name: 'metro', bundler: 'jest', platform },
+                plugins: ['@babel/plugin-transform-dynamic-import'],
+            },
+        ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, '/plugin/', '/babel-preset/'],
+    // A phone's Firestore talks through React Native's networking, which is native code; this build uses Node's.
+    moduleNameMapper: { '^@firebase/firestore$': require.resolve('@firebase/firestore') },
+});
+
+export default { projects: ['ios', 'android'].map(projectFor), maxWorkers: 2, testTimeout: 300_000, forceExit: true };
