@@ -6,7 +6,11 @@ import { deleteGroup } from '../../data/groups';
 import { useMembership } from '../../data/membership';
 import { manages } from '../../functions/domain/permissions';
 import { plural } from '../../functions/domain/words';
+import { GroupAlbums } from '../albums/GroupAlbums';
+import { GroupChatButton } from '../chat/GroupChatButton';
+import { Wall } from '../posts/Wall';
 import { DetailScreen, goBack, UnloadedScreen } from '../shell/DetailScreen';
+import { GroupTasks } from '../tasks/GroupTasks';
 import { Chips } from '../ui/Chips';
 import { MenuButton } from '../ui/Menu';
 import { Notice } from '../ui/Notice';
@@ -18,7 +22,12 @@ import { GroupMembers } from './GroupMembers';
 const MEMBERS_TAB = { value: 'members', label: 'Members', Content: GroupMembers };
 
 /** Each tab's content is a `List` that takes the `group` and the page's `header`. */
-const TABS = [MEMBERS_TAB];
+const TABS = [
+    { value: 'wall', label: 'Wall', Content: Wall },
+    MEMBERS_TAB,
+    { value: 'tasks', label: 'Tasks', Content: GroupTasks },
+    { value: 'albums', label: 'Albums', Content: GroupAlbums },
+];
 
 const AS_ORGANIZER =
     'You are not in this group. As an organizer you can see its wall, events, tasks and albums, but not its chat.';
@@ -83,7 +92,12 @@ export function GroupScreen({ groupId, tab }) {
             title={group.name}
             parent="groups"
             glow
-            actions={manages(me, group) && <GroupMenu group={group} />}
+            actions={
+                <>
+                    {isMine && <GroupChatButton group={group} />}
+                    {manages(me, group) && <GroupMenu group={group} />}
+                </>
+            }
         >
             <Content group={group} header={header} />
         </DetailScreen>

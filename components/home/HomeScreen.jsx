@@ -4,10 +4,11 @@ import { useNow } from '../../context/useNow';
 import { formatInstant } from '../../utils/dates';
 import { useComposeAction, Wall } from '../posts/Wall';
 import { TopScreen } from '../shell/TopScreen';
+import { DueTasks } from '../tasks/DueTasks';
 import { GettingStarted } from './GettingStarted';
 
 function ComingUp() {
-    return null;
+    return <DueTasks />;
 }
 
 export function HomeScreen() {

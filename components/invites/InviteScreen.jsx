@@ -5,6 +5,7 @@ import { hrefTo } from '../../data/session';
 import { inviteesSchema, readAddresses } from '../../functions/domain/invites';
 import { countPeople, excerpt } from '../../functions/domain/words';
 import { DetailScreen } from '../shell/DetailScreen';
+import { ImportCard } from '../spreadsheets/ImportCard';
 import { Page } from '../ui/Page';
 import { SubmitButton } from '../ui/SubmitButton';
 import { EMAIL_KEYBOARD, TextField } from '../ui/TextField';
@@ -54,6 +55,7 @@ export function InviteScreen({ groupId }) {
                     {...form.field('people')}
                 />
                 <GroupChoice {...form.field('groupIds')} />
+                <ImportCard />
                 <JoinCodeCard />
             </Page>
         </DetailScreen>

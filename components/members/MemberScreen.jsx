@@ -5,7 +5,9 @@ import { hrefTo } from '../../data/session';
 import { FORMER_MEMBER } from '../../functions/domain/directory';
 import { plural } from '../../functions/domain/words';
 import { formatInstant } from '../../utils/dates';
+import { MessageButton } from '../chat/MessageButton';
 import { DetailScreen } from '../shell/DetailScreen';
+import { UnitRow } from '../structure/UnitRow';
 import { Avatar } from '../ui/Avatar';
 import { RowCard } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
@@ -44,6 +46,7 @@ function MemberFacts({ person }) {
                     }
                 />
             )}
+            <UnitRow person={person} />
             {groups.among(person.groupIds).map((group) => (
                 <Row
                     key={group.id}
@@ -61,7 +64,13 @@ export function MemberScreen({ userId }) {
     const person = useMembership().directory.person(userId);
     const isActive = person.status === 'active';
     return (
-        <DetailScreen label="Member" title={person.name} parent="roster" glow>
+        <DetailScreen
+            label="Member"
+            title={person.name}
+            parent="roster"
+            glow
+            actions={<MessageButton person={person} />}
+        >
             <Page>
                 <View className="items-center gap-3 pb-2">
                     <Avatar person={person} size={96} />

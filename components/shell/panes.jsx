@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useIsDesk } from '../../context/useIsDesk';
+import { deferred } from '../ui/deferred';
 import { Glow } from '../ui/Glow';
 import { EmptyState } from '../ui/states';
 import { PageTitle } from './PageTitle';
@@ -7,7 +8,48 @@ import { useCurrentSection } from './sections';
 import { InPaneContext } from './TopScreen';
 
 /** The sections whose list stays beside their other screens at a desk. */
-const PANES = {};
+const PANES = {
+    events: {
+        name: 'Events',
+        Screen: deferred(() => import('../events/screens'), 'EventsScreen'),
+        prompt: {
+            icon: 'calendar-outline',
+            tone: 'plum',
+            title: 'Choose an event',
+            text: 'Its details and who is coming show here.',
+        },
+    },
+    tasks: {
+        name: 'Tasks',
+        Screen: deferred(() => import('../tasks/screens'), 'TasksScreen'),
+        prompt: {
+            icon: 'checkbox-outline',
+            tone: 'good',
+            title: 'Choose a task',
+            text: 'Its steps and comments show here.',
+        },
+    },
+    chat: {
+        name: 'Chat',
+        Screen: deferred(() => import('../chat/screens'), 'ThreadsScreen'),
+        prompt: {
+            icon: 'chatbubbles-outline',
+            tone: 'warn',
+            title: 'Choose a conversation',
+            text: 'Write to everyone, a group or one person.',
+        },
+    },
+    approvals: {
+        name: 'Approvals',
+        Screen: deferred(() => import('../approvals/screens'), 'ApprovalsScreen'),
+        prompt: {
+            icon: 'shield-checkmark-outline',
+            tone: 'good',
+            title: 'Choose a request',
+            text: 'Its steps and decisions show here.',
+        },
+    },
+};
 
 export function ListPane() {
     const pane = PANES[useCurrentSection()];

@@ -1,6 +1,9 @@
 import { useSegments } from 'expo-router';
+import { useApprovalsBadge } from '../../data/approvals';
+import { useChatBadge } from '../../data/chat';
 import { useMembership } from '../../data/membership';
 import { useInboxBadge } from '../../data/notifications';
+import { useReportsBadge } from '../../data/reports';
 import { hasRole } from '../../functions/domain/permissions';
 
 /** Each `path` is the first part of a section's addresses. */
@@ -57,5 +60,10 @@ export function useCurrentSection() {
 
 /** What is new in each section, by its path. */
 export function useBadges() {
-    return { notifications: useInboxBadge() };
+    return {
+        notifications: useInboxBadge(),
+        chat: useChatBadge(),
+        approvals: useApprovalsBadge(),
+        reports: useReportsBadge(),
+    };
 }

@@ -1,4 +1,4 @@
-import { follow, inTurn, press } from '../steps.mjs';
+import { choose, follow, inTurn, press } from '../steps.mjs';
 
 export const scenes = [
     { name: 'welcome-sign-in', as: null, at: '/' },
@@ -16,5 +16,9 @@ export const scenes = [
     { name: 'groups', at: 'groups' },
     { name: 'group', at: 'groups', act: follow('Saturday Crew') },
     { name: 'group-editor', at: 'groups', act: press('New group') },
-    { name: 'group-people', at: 'groups', act: inTurn(follow('Saturday Crew'), press('Add or remove people')) },
+    {
+        name: 'group-people',
+        at: 'groups',
+        act: inTurn(follow('Saturday Crew'), choose('Members'), press('Add or remove people')),
+    },
 ];

@@ -1,0 +1,5 @@
+import { SectionStart } from '../../../../../components/shell/panes';
+
+export default function ApprovalsRoute() {
+    return <SectionStart section="approvals" />;
+}

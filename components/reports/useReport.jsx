@@ -1,0 +1,1 @@
+export const useReport = () => ({ menuItem: null, sheet: null });

@@ -1,0 +1,1 @@
+export const useChatBadge = () => 0;
