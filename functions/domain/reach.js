@@ -1,0 +1,23 @@
+import { peopleIn } from './audience.js';
+import { ITEM_TYPES } from './items.js';
+
+export const RECEIPTS_PER_CALL = 50;
+
+const WORD_SIZE = 32;
+
+/** Authors choose the ids of their posts, so an id alone could name another kind of item. */
+export const reachIdOf = ({ itemType, itemId }) => `${itemType}_${itemId}`;
+
+/** An item's `seen` holds one bit for each member number, which keeps 5,000 people within 157 integers. */
+export const bitOf = ({ number }) => ({ word: Math.floor(number / WORD_SIZE), mask: 2 ** (number % WORD_SIZE) });
+
+/** Today's audience of an item, and its parts `seen` and `unseen`. `record` is its reach document, or null. */
+export function reachOf({ itemType, item, record, directory }) {
+    const audience = peopleIn(ITEM_TYPES[itemType].audienceOf(item), directory);
+    const reach = { audience, seen: [], unseen: [] };
+    for (const person of audience) {
+        const { word, mask } = bitOf(person);
+        (record?.seen?.[word] & mask ? reach.seen : reach.unseen).push(person);
+    }
+    return reach;
+}
