@@ -2,6 +2,8 @@ import * as auth from 'firebase/auth';
 import { invalid, Refusal } from '../functions/domain/refusal';
 import { personalStorage, sharedStorage } from '../utils/deviceStorage';
 import { connection } from './connection';
+import { dropAllKept } from './media/keptFiles';
+import { resumeRemovals } from './media/removals';
 import { useNetwork, watchNetwork } from './network';
 import { stopPush } from './push';
 import { myId, useSession } from './session';
@@ -67,8 +69,8 @@ export async function finishSignIn(email, oobCode) {
 /** Leaves nothing of the person on the device. */
 export async function signOut() {
     const userId = myId();
-    await stopPush();
+    await Promise.all([stopPush(), resumeRemovals(userId)]);
     await auth.signOut(connection.auth);
     await adopt(null);
-    await personalStorage(userId).removeWhere(() => true);
+    await Promise.all([personalStorage(userId).removeWhere(() => true), dropAllKept(userId)]);
 }

@@ -1,7 +1,89 @@
-import { enqueue } from './sync/outbox';
+import { useEffect, useState } from 'react';
+import { Refusal } from '../functions/domain/refusal';
+import { connection } from './connection';
+import { holdKept, isKept, openKept } from './media/keptFiles';
+import { awaitedKeys, isHeld, upload, useFailedUploads } from './media/uploads';
+import { useOnline } from './network';
+import { inAccount } from './session';
+import { enqueue, useOutbox } from './sync/outbox';
 
-export const enqueueWithPhotos = enqueue;
+export { removeFiles } from './media/removals';
 
-export const uploadNow = async (files) => files;
+const uploadedNow = new Map();
 
-export async function removeFiles() {}
+const keysOf = (files) => files.map((file) => file.storageKey);
+
+export const hasMediaStore = () => Boolean(connection.mediaStore);
+
+/**
+ * `enqueue` for a write that names photos. It is held, and holds up nothing else, until those kept on this device are
+ * uploaded. The intent may name their `albumId`, and the storage keys that it `frees`, which leave the MediaStore once
+ * it has landed.
+ */
+export function enqueueWithPhotos(intent, photos = intent.write.data?.photos ?? []) {
+    const keptKeys = keysOf(photos).filter(isKept);
+    return enqueue(keptKeys.length > 0 ? { ...intent, status: 'held', keptKeys, uploaded: {} } : intent);
+}
+
+async function storedNow(file) {
+    const { storageKey } = file;
+    if (!isKept(storageKey)) return file;
+    if (!uploadedNow.has(storageKey)) uploadedNow.set(storageKey, await upload(storageKey));
+    return { ...file, storageKey: uploadedNow.get(storageKey) };
+}
+
+/** The files as stored records, for an action that cannot queue. A second try uploads only what is missing. */
+export const uploadNow = (files) =>
+    Promise.all(files.map(storedNow)).catch(() => {
+        throw new Refusal('A file didn’t upload. Check your connection and try again.', { code: 'unavailable' });
+    });
+
+/** Replaces the photo of my `profile`; with null, removes it. */
+export function changeProfilePhoto(profile, photo) {
+    const write = { mode: 'update', path: inAccount(), data: { photoKey: photo?.storageKey ?? null } };
+    const frees = profile.photoKey ? [profile.photoKey] : [];
+    return enqueueWithPhotos({ label: 'Your photo', communityId: null, write, frees }, photo ? [photo] : []);
+}
+
+export const urlOf = async (storageKey) =>
+    isKept(storageKey) ? (await openKept(storageKey)).uri : connection.mediaStore.urlFor(storageKey);
+
+/** Where a kept or stored file loads from: undefined until that is known, and null if it cannot be. */
+export function useFileUrl(storageKey) {
+    const [url, setUrl] = useState();
+    const online = useOnline();
+    useEffect(() => {
+        let isCurrent = true;
+        urlOf(storageKey)
+            .catch(() => null)
+            .then((found) => isCurrent && setUrl(found));
+        return () => {
+            isCurrent = false;
+        };
+    }, [storageKey, online]);
+    return url;
+}
+
+/** Keeps a form's files on the device while it shows them, and lets go of those that it drops. */
+export function useKeptFiles(files) {
+    const keys = keysOf(files).join(' ');
+    useEffect(() => holdKept(keys.split(' ')), [keys]);
+}
+
+/** The upload that a file is waiting for, as `{ entryId, failed }`, or null. */
+export function useUpload(storageKey) {
+    const awaitsIt = (entry) => isHeld(entry) && awaitedKeys(entry).includes(storageKey);
+    const entryId = useOutbox(({ entries }) => entries.find(awaitsIt)?.id);
+    const failed = useFailedUploads((entryIds) => entryIds.includes(entryId));
+    return entryId ? { entryId, failed } : null;
+}
+
+/** How many photos are `underWay` and how many have `failed`, with the `failedIds` of their entries. */
+export function useUploadCounts() {
+    const failedIds = useFailedUploads();
+    const count = (hasFailed) => (outbox) =>
+        outbox.entries
+            .filter((entry) => isHeld(entry) && failedIds.includes(entry.id) === hasFailed)
+            .flatMap(awaitedKeys).length;
+    return { underWay: useOutbox(count(false)), failed: useOutbox(count(true)), failedIds };
+}

@@ -1,5 +1,6 @@
 import { Redirect, router, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { watchMedia } from '../../data/media/watchMedia';
 import { useProfile } from '../../data/profile';
 import { startPush } from '../../data/push';
 import { hrefIn, useSession } from '../../data/session';
@@ -14,6 +15,7 @@ const NameScreen = deferred(() => import('../welcome/screens'), 'NameScreen');
 function SignedIn({ userId, children }) {
     const profile = useProfile();
     useEffect(() => startPush(userId), [userId]);
+    useEffect(() => watchMedia(userId), [userId]);
     useEffect(() => onNotificationPress(({ communityId, path }) => router.navigate(hrefIn(communityId, path))), []);
     useEffect(() => onRefusal(({ label, reason }) => toast.problem(`${label} was not sent. ${reason}`)), []);
 

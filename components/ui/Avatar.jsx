@@ -1,4 +1,5 @@
 import { Text, View } from 'react-native';
+import { Picture } from './Picture';
 
 const FILLS = ['bg-fill-blue', 'bg-fill-teal', 'bg-fill-amber', 'bg-fill-purple'];
 
@@ -33,7 +34,11 @@ function Monogram({ name, size, className, children }) {
 
 /** A person of the directory. Their name always stands beside it, so readers of the screen skip it. */
 export function Avatar({ person, size = 40 }) {
-    return <Monogram name={person.name} size={size} className={`rounded-full ${fillOf(person)}`} />;
+    return (
+        <Monogram name={person.name} size={size} className={`rounded-full ${fillOf(person)}`}>
+            {person.photoKey && <Picture key={person.id} storageKey={person.photoKey} />}
+        </Monogram>
+    );
 }
 
 export function AvatarStack({ people, max = 3 }) {

@@ -6,6 +6,7 @@ import { execa } from 'execa';
 import { ROOT } from '../../scripts/expo.mjs';
 import { PROJECT_ID } from '../addresses.mjs';
 import { IN_BACKGROUND, stopChild } from './lifetime.mjs';
+import { serveMedia } from './mediaServer.mjs';
 import { requireFreePorts, requirePrograms } from './prerequisites.mjs';
 
 export const LOOPBACK = '127.0.0.1';
@@ -35,8 +36,8 @@ async function writeConfig(file, ports, host) {
 }
 
 /**
- * Starts Firebase's emulators, and points the Admin SDK of this process and its children at them. With a `dataFolder`
- * they begin from it and save to it; without, they begin empty and keep nothing.
+ * Starts Firebase's emulators and the file server, and points the Admin SDK of this process and its children at them.
+ * With a `dataFolder` they begin from it and save to it; without, they begin empty and keep nothing.
  */
 export async function startEmulators({
     ports,
@@ -55,6 +56,10 @@ export async function startEmulators({
     await mkdir(scratch, { recursive: true });
     await writeConfig(configFile, ports, host);
     atExit(() => Promise.all([configFile, temporary].map((made) => rm(made, { recursive: true, force: true }))));
+
+    // Beside the data folder, since the CLI replaces that on exit.
+    const mediaFolder = dataFolder ? `${dataFolder}-media` : path.join(temporary, 'media');
+    await serveMedia({ folder: mediaFolder, port: ports.media, host, atExit });
 
     const args = ['emulators:start', '--only', only, '--project', PROJECT_ID, '--config', configFile];
     if (dataFolder) args.push('--export-on-exit', dataFolder);

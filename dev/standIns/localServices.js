@@ -3,6 +3,7 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { openFirebase } from '../../data/openFirebase';
 import { PROJECT_ID } from '../addresses.mjs';
+import { createLocalMedia } from './localMedia';
 import { createLocalPush } from './localPush';
 import { host, originOf, ports } from './origins';
 import { SignInPanel } from './SignInPanel';
@@ -13,5 +14,11 @@ export function localServices() {
     connectAuthEmulator(firebase.auth, originOf('auth'), { disableWarnings: true });
     connectFirestoreEmulator(firebase.db, host, ports.firestore);
     connectFunctionsEmulator(firebase.functions, host, ports.functions);
-    return { ...firebase, webUrl: originOf('app'), pushService: createLocalPush(firebase.db), SignInPanel };
+    return {
+        ...firebase,
+        webUrl: originOf('app'),
+        pushService: createLocalPush(firebase.db),
+        mediaStore: createLocalMedia(originOf('media')),
+        SignInPanel,
+    };
 }

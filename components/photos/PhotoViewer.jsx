@@ -1,0 +1,3 @@
+import { deferred } from '../ui/deferred';
+
+export const PhotoViewer = deferred(() => import('../ui/gestures'), 'Lightbox');
