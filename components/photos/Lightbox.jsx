@@ -10,13 +10,19 @@ import { PhotoPager } from './PhotoPager';
 
 const KEY_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
 
+/** Returns the ref for the view that takes the keys. A sheet that opens above it keeps its own. */
 function useArrowKeys(onStep) {
+    const view = useRef(null);
     useEffect(() => {
         if (Platform.OS !== 'web') return undefined;
-        const onKeyDown = ({ key }) => key in KEY_STEPS && onStep(KEY_STEPS[key]);
+        function onKeyDown({ key, target }) {
+            if (key in KEY_STEPS && (view.current.contains(target) || target.contains(view.current)))
+                onStep(KEY_STEPS[key]);
+        }
         window.addEventListener('keydown', onKeyDown);
         return () => window.removeEventListener('keydown', onKeyDown);
     });
+    return view;
 }
 
 /**
@@ -35,7 +41,7 @@ export function Lightbox({ photos, index, total = photos.length, caption, action
         setZoomedIndex(null);
         onMove(index + by);
     }
-    useArrowKeys(step);
+    const frame = useArrowKeys(step);
 
     const arrow = (by, icon, label) =>
         total > 1 && (
@@ -51,7 +57,11 @@ export function Lightbox({ photos, index, total = photos.length, caption, action
     return (
         <Overlay label="Photo viewer" onClose={onClose}>
             <StatusBar style="light" />
-            <View className="flex-1 bg-black" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+            <View
+                ref={frame}
+                className="flex-1 bg-black"
+                style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+            >
                 <View className="flex-row items-center gap-1 p-2">
                     <IconButton icon="close" label="Close" look="glass" onPress={onClose} />
                     <Text variant="label" tone="white" aria-live="polite" className="flex-1">

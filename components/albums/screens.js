@@ -1,0 +1,2 @@
+export { AlbumScreen } from './AlbumScreen';
+export { AlbumsScreen, AlbumsTab } from './AlbumsScreen';
