@@ -1,10 +1,12 @@
 import { db, read } from '../core/store.js';
+import { removeReach } from '../reach/receipts.js';
 import { postRef } from './refs.js';
 
-/** Deletes a post with its comments, votes and results. Returns its photos' storage keys, for the caller to remove. */
+/** Deletes a post with its comments, votes and receipts. Returns its photos' storage keys, for the caller to remove. */
 export async function removePost(communityId, postId) {
     const ref = postRef(communityId, postId);
     const post = await read(ref);
+    await removeReach(communityId, 'post', postId);
     await db.recursiveDelete(ref);
     return post?.photos?.map((photo) => photo.storageKey) ?? [];
 }

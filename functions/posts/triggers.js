@@ -1,1 +1,4 @@
-export {};
+import { onWritten } from '../core/trigger.js';
+import { followPost } from './followPost.js';
+
+export const onPost = onWritten('communities/{communityId}/posts/{postId}', followPost);

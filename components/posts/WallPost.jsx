@@ -1,0 +1,40 @@
+import { useViewability } from '@legendapp/list/react-native';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSeen } from '../../data/reach';
+import { hrefTo } from '../../data/session';
+import { plural } from '../../functions/domain/words';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { PostContent } from './PostContent';
+import { PostMenu } from './PostMenu';
+
+/** A post is seen once it has shown whole, or filled a quarter of the wall, for a second. */
+export const SEEN_ON_A_WALL = { minimumViewTime: 1000, viewAreaCoveragePercentThreshold: 25 };
+
+export function WallPost({ post }) {
+    const [inView, setInView] = useState(false);
+    const isFocused = useIsFocused();
+    useViewability(({ key, isViewable }) => setInView(isViewable && key === post.id));
+    useSeen('post', post, inView && isFocused);
+    return (
+        <Card role="article">
+            <PostContent post={post} abridged />
+            <View className="-mb-2.5 -mr-2 mt-1 flex-row items-center">
+                <Touchable
+                    href={hrefTo(`posts/${post.id}`)}
+                    className="min-h-11 flex-1 flex-row items-center gap-2 rounded-xl"
+                >
+                    <Icon name="chatbubble-outline" tone="soft" />
+                    <Text variant="smallStrong" tone="soft">
+                        {post.commentCount ? plural(post.commentCount, 'comment') : 'Comment'}
+                    </Text>
+                </Touchable>
+                <PostMenu post={post} look="bare" />
+            </View>
+        </Card>
+    );
+}
