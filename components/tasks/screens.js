@@ -1,1 +1,3 @@
-export const TasksScreen = () => null;
+export { EditTaskScreen, NewTaskScreen } from './TaskEditor';
+export { TaskScreen } from './TaskScreen';
+export { TasksScreen } from './TasksScreen';
