@@ -5,6 +5,8 @@ const SHAPES = {
     time: { hour: 'numeric', minute: '2-digit' },
     timeWithZone: { hour: 'numeric', minute: '2-digit', timeZoneName: 'short' },
     weekday: { weekday: 'short' },
+    longWeekday: { weekday: 'long' },
+    shortMonth: { month: 'short' },
     weekdayTime: { weekday: 'short', hour: 'numeric', minute: '2-digit' },
     dayOfMonth: { day: 'numeric' },
     monthDay: { month: 'short', day: 'numeric' },
@@ -18,7 +20,8 @@ const formatters = new Map();
 
 /** An instant in the viewer's locale, and in their zone unless one is given. Dates of other years name the year. */
 export function formatInstant(instant, shape, timeZone) {
-    const withYear = 'month' in SHAPES[shape] && new Date(instant).getFullYear() !== new Date().getFullYear();
+    const isDate = 'month' in SHAPES[shape] && 'day' in SHAPES[shape];
+    const withYear = isDate && new Date(instant).getFullYear() !== new Date().getFullYear();
     const key = `${shape} ${timeZone} ${withYear}`;
     if (!formatters.has(key)) {
         const options = { ...SHAPES[shape], ...(withYear && { year: 'numeric' }), timeZone };

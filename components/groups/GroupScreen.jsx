@@ -12,6 +12,7 @@ import { Wall } from '../posts/Wall';
 import { DetailScreen, goBack, UnloadedScreen } from '../shell/DetailScreen';
 import { GroupTasks } from '../tasks/GroupTasks';
 import { Chips } from '../ui/Chips';
+import { deferred } from '../ui/deferred';
 import { MenuButton } from '../ui/Menu';
 import { Notice } from '../ui/Notice';
 import { Tag } from '../ui/Tag';
@@ -25,6 +26,7 @@ const MEMBERS_TAB = { value: 'members', label: 'Members', Content: GroupMembers 
 const TABS = [
     { value: 'wall', label: 'Wall', Content: Wall },
     MEMBERS_TAB,
+    { value: 'events', label: 'Events', Content: deferred(() => import('../events/screens'), 'GroupEvents') },
     { value: 'tasks', label: 'Tasks', Content: GroupTasks },
     { value: 'albums', label: 'Albums', Content: GroupAlbums },
 ];

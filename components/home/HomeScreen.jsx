@@ -2,13 +2,29 @@ import { ScrollView, View } from 'react-native';
 import { useIsDesk } from '../../context/useIsDesk';
 import { useNow } from '../../context/useNow';
 import { formatInstant } from '../../utils/dates';
+import { HomeEvents } from '../events/HomeEvents';
 import { useComposeAction, Wall } from '../posts/Wall';
 import { TopScreen } from '../shell/TopScreen';
 import { DueTasks } from '../tasks/DueTasks';
+import { Boundary } from '../ui/Boundary';
+import { EmptyState } from '../ui/states';
 import { GettingStarted } from './GettingStarted';
 
-function ComingUp() {
-    return <DueTasks />;
+const NOTHING_COMING = (
+    <EmptyState icon="calendar-outline" tone="plum" title="Nothing coming up" text="Your next event will show here." />
+);
+
+function ComingUp({ otherwise }) {
+    return (
+        <>
+            <Boundary>
+                <HomeEvents otherwise={otherwise} />
+            </Boundary>
+            <Boundary>
+                <DueTasks />
+            </Boundary>
+        </>
+    );
 }
 
 export function HomeScreen() {
@@ -32,7 +48,7 @@ export function HomeScreen() {
                         className="w-[36%] max-w-[420px] grow-0 border-l border-line"
                         contentContainerClassName="gap-4 px-6 py-7"
                     >
-                        <ComingUp />
+                        <ComingUp otherwise={NOTHING_COMING} />
                     </ScrollView>
                 )}
             </View>

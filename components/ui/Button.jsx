@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 const LOOKS = {
     filled: (tone = 'accent') => ({ box: `border-transparent ${TONES[tone].fill}`, ink: 'white' }),
     outline: (tone = 'ink') => ({ box: 'border-line bg-page', ink: tone }),
-    glass: () => ({ box: 'border-white/30 bg-white/10', ink: 'white' }),
+    glass: () => ({ box: 'border-white/40 bg-black/10', ink: 'white' }),
 };
 
 /**

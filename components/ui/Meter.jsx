@@ -5,6 +5,7 @@ const BARS = {
     good: 'bg-fill-green dark:bg-good',
     warn: 'bg-fill-amber dark:bg-warn',
     bad: 'bg-bad',
+    plum: 'bg-plum',
 };
 
 /** A bar of `parts` (`{ tone, value }`) out of `total`. It only pictures numbers that stand beside it. */

@@ -5,6 +5,7 @@ import { TONES } from './tones';
 const VARIANTS = {
     display: 'font-grotesk-bold text-[2.125rem] leading-[2.5rem] tracking-[-1.5px] uppercase',
     title: 'font-grotesk-bold text-[1.75rem] leading-[2.125rem] tracking-[-0.5px]',
+    figure: 'font-grotesk-bold text-[1.5rem] leading-[1.75rem] tracking-[-0.5px]',
     heading: 'font-grotesk-bold text-[1.125rem] leading-[1.5rem]',
     strong: 'font-grotesk-bold text-[0.9375rem] leading-[1.3125rem]',
     body: 'font-grotesk text-[1rem] leading-[1.4375rem]',

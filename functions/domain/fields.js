@@ -56,3 +56,6 @@ export function parse(schema, values) {
     if (errors) throw invalid(...Object.entries(errors)[0]);
     return output;
 }
+
+export const wholeNumber = (min, max, message = `Enter a number from ${min} to ${formatCount(max)}.`) =>
+    v.pipe(v.number(message), v.integer(message), v.minValue(min, message), v.maxValue(max, message));

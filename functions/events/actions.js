@@ -1,1 +1,3 @@
-export {};
+export { answerFor, dropOut } from './answering.js';
+export { cancelEvent, createEvent, editEvent } from './planning.js';
+export { chaseReplies, sendEventUpdate } from './reminders.js';

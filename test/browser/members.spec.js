@@ -124,7 +124,7 @@ test('a shared code lets someone join a second community, switch and leave', asy
     await expect(vera.page).toHaveURL(world.href());
 
     await vera.link('Roster').click();
-    await vera.link(/^Vera Novak Volunteer/).click();
+    await vera.link(/^Vera Novak Volunteer Saturday/).click();
     await vera.press('Leave community');
     await vera.confirm('Leave');
     await vera.sees('Hill Garden');

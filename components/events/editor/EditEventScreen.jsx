@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useConfirm } from '../../../context/DialogContext';
+import { useNow } from '../../../context/useNow';
+import { editEvent, useSeries } from '../../../data/events';
+import { useMembership } from '../../../data/membership';
+import { useOnline } from '../../../data/network';
+import { planOf, planSchema } from '../../../functions/domain/eventPlan';
+import { revise } from '../../../functions/domain/eventRevision';
+import { fromDateOn } from '../../../functions/domain/events';
+import { plural } from '../../../functions/domain/words';
+import { DetailScreen, goBack, UnloadedScreen } from '../../shell/DetailScreen';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { useForm } from '../../ui/useForm';
+import { EventGate } from '../EventGate';
+import { describeConsequences } from './consequences';
+import { EventForm } from './EventForm';
+import { valuesOf } from './planValues';
+
+function EditEventForm({ events, scope }) {
+    const [event] = events;
+    const { directory } = useMembership();
+    const confirm = useConfirm();
+    const now = useNow();
+    // A draft belongs to the revision that it began from, so that it cannot undo a later one.
+    const [draft] = useState(`event/${event.id}/${event.revision}/${scope}`);
+    const form = useForm({
+        initial: valuesOf(planOf(event, events.length)),
+        schema: planSchema,
+        draft,
+        async onSubmit(plan) {
+            const consequence = describeConsequences(revise(events, plan, scope), directory, now);
+            if (
+                consequence &&
+                !(await confirm({ title: 'Save these changes?', consequence, action: 'Save changes', tone: 'accent' }))
+            )
+                return false;
+            await editEvent(event.id, scope, plan);
+            return goBack(`events/${event.id}`);
+        },
+    });
+    return (
+        <DetailScreen
+            label={events.length > 1 ? `Edit ${plural(events.length, 'date')}` : 'Edit event'}
+            parent={`events/${event.id}`}
+            footer={<SubmitButton form={form} title="Save" />}
+        >
+            <EventForm
+                form={form}
+                invitePlaceholder="Choose who"
+                canRepeat={!event.seriesId || scope === 'following'}
+            />
+        </DetailScreen>
+    );
+}
+
+function EditFollowing({ event }) {
+    const series = useSeries(event);
+    const online = useOnline();
+    // The form counts the dates once, so it waits for all of them.
+    if (!series.data || (online && !series.confirmed))
+        return <UnloadedScreen live={series} thing="event" parent="events" />;
+    return <EditEventForm events={fromDateOn(event, series.data)} scope="following" />;
+}
+
+export function EditEventScreen({ eventId, scope }) {
+    return (
+        <EventGate eventId={eventId} needsLatest>
+            {(event) =>
+                scope === 'following' ? (
+                    <EditFollowing event={event} />
+                ) : (
+                    <EditEventForm events={[event]} scope="date" />
+                )
+            }
+        </EventGate>
+    );
+}

@@ -1,0 +1,49 @@
+import { useNow } from '../../../context/useNow';
+import { timesOf } from '../../../functions/domain/eventPlan';
+import { LIMITS } from '../../../functions/domain/limits';
+import { zoneCity } from '../../../functions/domain/wallClock';
+import { deviceZone } from '../../../utils/dates';
+import { AudienceField } from '../../members/AudienceField';
+import { DateTimeField } from '../../ui/DateTimeField';
+import { DraftNotice } from '../../ui/DraftNotice';
+import { MarkdownField } from '../../ui/MarkdownField';
+import { Page } from '../../ui/Page';
+import { TextField } from '../../ui/TextField';
+import { dotted } from '../wording';
+import { EventOptions } from './EventOptions';
+import { LocationField } from './LocationField';
+import { withStart } from './planValues';
+
+/** The fields of `planSchema`: first what every event needs, then the rest folded into rows. */
+export function EventForm({ form, invitePlaceholder, canRepeat }) {
+    const { values } = form;
+    const now = useNow();
+    const startHint = dotted(
+        values.timeZone !== deviceZone() && `${zoneCity(values.timeZone)} time`,
+        timesOf(values).startsAt < now && 'This has passed, so nobody can reply',
+    );
+    return (
+        <Page>
+            <DraftNotice form={form} />
+            <TextField label="Title" limit={LIMITS.title} {...form.field('title')} />
+            <DateTimeField
+                label="Starts"
+                dateOnly={values.allDay}
+                hint={startHint}
+                {...form.field('start')}
+                onChange={(start) => form.set(withStart(values, start))}
+            />
+            <DateTimeField label="Ends" dateOnly={values.allDay} {...form.field('end')} />
+            <LocationField now={now} {...form.field('location')} />
+            <AudienceField label="Invite" placeholder={invitePlaceholder} {...form.field('audience')} />
+            <MarkdownField
+                label="Details"
+                placeholder="What to bring, where to meet"
+                lines={2}
+                limit={LIMITS.longText}
+                {...form.field('details')}
+            />
+            <EventOptions form={form} canRepeat={canRepeat} />
+        </Page>
+    );
+}

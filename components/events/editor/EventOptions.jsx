@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { zoneCity } from '../../../functions/domain/wallClock';
+import { plural } from '../../../functions/domain/words';
+import { describePart } from '../../ui/clockParts';
+import { FieldError } from '../../ui/Field';
+import { Icon } from '../../ui/Icon';
+import { Row, SwitchRow } from '../../ui/Row';
+import { ChoiceSheet } from '../../ui/SelectField';
+import { Text } from '../../ui/Text';
+import { TimeZoneSheet } from '../../ui/TimeZoneField';
+import { describeRepeat } from '../wording';
+import { PlacesSheet } from './PlacesSheet';
+import { RepeatSheet } from './RepeatSheet';
+import { ReplyBySheet } from './ReplyBySheet';
+
+const REMINDERS = [
+    { value: null, label: 'None' },
+    { value: 60, label: '1 hour before' },
+    { value: 3 * 60, label: '3 hours before' },
+    { value: 24 * 60, label: '1 day before' },
+    { value: 2 * 24 * 60, label: '2 days before' },
+    { value: 7 * 24 * 60, label: '1 week before' },
+];
+
+const OPTIONS = {
+    repeat: {
+        title: 'Repeat',
+        icon: 'repeat-outline',
+        summary: ({ repeat }) =>
+            repeat
+                ? `${describeRepeat(repeat)}, ${repeat.count === null ? `until ${describePart('date', repeat.until)}` : `${repeat.count} times`}`
+                : 'Never',
+        Editor: RepeatSheet,
+    },
+    capacity: {
+        title: 'Places and guests',
+        icon: 'people-outline',
+        summary: ({ capacity, maxGuests }) =>
+            `${capacity === null ? 'No limit' : `${capacity}, with waitlist`}${maxGuests > 0 ? `, ${plural(maxGuests, 'guest')} each` : ''}`,
+        Editor: PlacesSheet,
+    },
+    replyBy: {
+        title: 'Reply by',
+        icon: 'hourglass-outline',
+        summary: ({ replyBy }) =>
+            replyBy ? `${describePart('date', replyBy.date)}, ${describePart('time', replyBy.time)}` : 'The start',
+        Editor: ReplyBySheet,
+    },
+    reminderMinutesBefore: {
+        title: 'Reminder',
+        icon: 'alarm-outline',
+        summary: (values) => REMINDERS.find(({ value }) => value === values.reminderMinutesBefore)?.label,
+        Editor: ({ form, onClose }) => (
+            <ChoiceSheet
+                title="Remind Going and Maybe"
+                options={REMINDERS}
+                onClose={onClose}
+                {...form.field('reminderMinutesBefore')}
+            />
+        ),
+    },
+    timeZone: {
+        title: 'Time zone',
+        icon: 'globe-outline',
+        summary: ({ timeZone }) => zoneCity(timeZone),
+        Editor: ({ form, onClose }) => <TimeZoneSheet onClose={onClose} {...form.field('timeZone')} />,
+    },
+};
+
+export function EventOptions({ form, canRepeat }) {
+    const [open, setOpen] = useState(null);
+    const Editor = OPTIONS[open]?.Editor;
+    return (
+        <View>
+            <SwitchRow
+                title="All day"
+                leading={<Icon name="sunny-outline" tone="accent" />}
+                {...form.field('allDay')}
+            />
+            {Object.entries(OPTIONS)
+                .filter(([field]) => canRepeat || field !== 'repeat')
+                .map(([field, { title, icon, summary }]) => (
+                    <View key={field}>
+                        <Row
+                            title={title}
+                            leading={<Icon name={icon} tone="accent" />}
+                            trailing={
+                                <Text variant="small" tone="soft" className="max-w-[45%] shrink text-right">
+                                    {summary(form.values)}
+                                </Text>
+                            }
+                            chevron
+                            onPress={() => setOpen(field)}
+                        />
+                        {form.errors[field] && (
+                            <View className="pb-3">
+                                <FieldError error={form.errors[field]} />
+                            </View>
+                        )}
+                    </View>
+                ))}
+            {Editor && <Editor form={form} onClose={() => setOpen(null)} />}
+        </View>
+    );
+}

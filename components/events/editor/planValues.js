@@ -1,0 +1,41 @@
+import { isLastWeekday, weekdayOf } from '../../../functions/domain/recurrence';
+import { instantOf, wallClockOf } from '../../../functions/domain/wallClock';
+
+// Lengths are kept by the clock, whatever the zone does meanwhile.
+const onTheClock = (moment) => instantOf(moment, 'UTC');
+
+/** The rule of a series whose first date has moved. */
+function followStart(repeat, from, to) {
+    if (repeat.pattern === 'monthlyByLastWeekday' && !isLastWeekday(to))
+        return { ...repeat, pattern: 'monthlyByWeekday' };
+    if (repeat.weekdays.includes(weekdayOf(to))) return repeat;
+    return { ...repeat, weekdays: [...repeat.weekdays.filter((day) => day !== weekdayOf(from)), weekdayOf(to)] };
+}
+
+/**
+ * The changes to a form that a new start brings: the end and the deadline move along. While a date is half typed there
+ * is no start, so `lastStart` remembers the one that they were measured from.
+ */
+export function withStart({ lastStart, end, replyBy, repeat }, start) {
+    const shift = onTheClock(start) - onTheClock(lastStart);
+    if (Number.isNaN(shift)) return { start };
+    const move = (moment) =>
+        moment && !Number.isNaN(onTheClock(moment)) ? wallClockOf(onTheClock(moment) + shift, 'UTC') : moment;
+    return {
+        start,
+        lastStart: start,
+        end: move(end),
+        replyBy: move(replyBy),
+        repeat: repeat && followStart(repeat, lastStart.date, start.date),
+    };
+}
+
+export const valuesOf = (plan) => ({ ...plan, lastStart: plan.start });
+
+/** A text field's props for a whole number that may be left empty. */
+export const numberField = (value, onChange, whenEmpty = null) => ({
+    inputMode: 'numeric',
+    value: value === whenEmpty ? '' : String(value),
+    onChange: (typed) =>
+        onChange(typed.trim() === '' ? whenEmpty : /^\s*\d{1,9}\s*$/.test(typed) ? Number(typed) : typed),
+});

@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useMembership } from '../../../data/membership';
+import { useNotes } from '../../../data/rsvps';
+import { manages } from '../../../functions/domain/permissions';
+import { search } from '../../../functions/domain/words';
+import { Chips } from '../../ui/Chips';
+import { IconButton } from '../../ui/IconButton';
+import { List } from '../../ui/List';
+import { EmptyState, NoMatches } from '../../ui/states';
+import { SearchBox } from '../../ui/TextField';
+import { AnswerForSheet } from './AnswerForSheet';
+import { ChaseButton } from './ChaseButton';
+import { exportGuests } from './exportGuests';
+import { GuestRow } from './GuestRow';
+import { useCounts } from './useCounts';
+
+/** An event's lists, one at a time, below a `header`. Whoever manages the event presses a row to answer for it. */
+export function GuestList({ event, lists, header, now }) {
+    const membership = useMembership();
+    const counts = useCounts(event, lists);
+    const notes = useNotes(event);
+    const [chosen, setChosen] = useState('going');
+    const [query, setQuery] = useState('');
+    const [answeringFor, setAnsweringFor] = useState(null);
+
+    const isManager = manages(membership.me, event);
+    const entersAnswers = isManager && event.status === 'scheduled';
+    const shown = counts.some(({ value }) => value === chosen) ? chosen : 'going';
+    // Someone looking for a name rarely knows which list it is on.
+    const rows = query.trim()
+        ? search(
+              counts.flatMap(({ value }) => lists[value]),
+              query,
+              ({ person }) => person.foldedName,
+          )
+        : lists[shown];
+
+    function show(list) {
+        setQuery('');
+        setChosen(list);
+    }
+
+    return (
+        <>
+            <List
+                data={rows}
+                header={
+                    <>
+                        {header}
+                        <Chips label="List" options={counts} value={query.trim() ? null : shown} onChange={show} />
+                        <View className="flex-row flex-wrap items-center gap-2">
+                            <SearchBox
+                                label="Search names"
+                                value={query}
+                                onChange={setQuery}
+                                className="shrink grow basis-40"
+                            />
+                            {isManager && <ChaseButton event={event} lists={lists} />}
+                            {isManager && (
+                                <IconButton
+                                    icon="download-outline"
+                                    label="Export as CSV"
+                                    onPress={() => exportGuests(event, lists, notes, membership)}
+                                />
+                            )}
+                        </View>
+                    </>
+                }
+                empty={
+                    query ? (
+                        <NoMatches />
+                    ) : (
+                        <EmptyState
+                            icon="people-outline"
+                            tone="plum"
+                            title="Nobody on this list"
+                            text="Names show here as the answers arrive."
+                        />
+                    )
+                }
+                renderItem={(row) => (
+                    <GuestRow
+                        row={row}
+                        note={notes.get(row.id)}
+                        position={row.seat?.state === 'waiting' && lists.waiting.indexOf(row) + 1}
+                        namesList={Boolean(query.trim())}
+                        now={now}
+                        onPress={
+                            entersAnswers && row.person.status === 'active' ? () => setAnsweringFor(row) : undefined
+                        }
+                    />
+                )}
+            />
+            {answeringFor && (
+                <AnswerForSheet
+                    event={event}
+                    row={answeringFor}
+                    note={notes.get(answeringFor.id)}
+                    onClose={() => setAnsweringFor(null)}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,44 @@
+import { useIsDesk } from '../../../context/useIsDesk';
+import { useMembership } from '../../../data/membership';
+import { STATE_NAMES } from '../../../functions/domain/seats';
+import { plural } from '../../../functions/domain/words';
+import { daysFrom, formatInstant } from '../../../utils/dates';
+import { MessageButton } from '../../chat/MessageButton';
+import { groupNamesOf, PersonRow } from '../../members/PersonRow';
+import { Tag } from '../../ui/Tag';
+import { dotted, ordinal, STATE_TONES } from '../wording';
+
+function describeOrigin({ enteredBy, answeredAt }, note, directory, now) {
+    if (enteredBy !== null) return dotted(`Answer entered by ${directory.numbered(enteredBy)?.name}`, note);
+    return note || `Answered ${['today', 'yesterday'][daysFrom(answeredAt, now)] ?? formatInstant(answeredAt, 'day')}`;
+}
+
+export function GuestRow({ row: { person, seat }, note, position, namesList, now, onPress }) {
+    const { directory, groups } = useMembership();
+    const isDesk = useIsDesk();
+    const state = seat?.state ?? 'noReply';
+    const [group] = groups.among(person.groupIds);
+    const tags = (
+        <>
+            {seat?.guests > 0 && <Tag label={`+ ${plural(seat.guests, 'guest')}`} tone="good" />}
+            {namesList ? (
+                <Tag label={STATE_NAMES[state]} tone={STATE_TONES[state]} />
+            ) : (
+                isDesk && seat && group && <Tag name={group.name} tone="plum" />
+            )}
+        </>
+    );
+    return (
+        <PersonRow
+            person={person}
+            detail={
+                seat
+                    ? dotted(position && `${ordinal(position)} in line`, describeOrigin(seat, note, directory, now))
+                    : groupNamesOf(person, groups)
+            }
+            trailing={tags}
+            aside={<MessageButton person={person} />}
+            onPress={onPress}
+        />
+    );
+}

@@ -1,0 +1,46 @@
+import { sendEventUpdate } from '../../../data/events';
+import { useMembership } from '../../../data/membership';
+import { recipientsOn, UPDATE_AUDIENCES, updateSchema } from '../../../functions/domain/events';
+import { LIMITS } from '../../../functions/domain/limits';
+import { countPeople } from '../../../functions/domain/words';
+import { Chips } from '../../ui/Chips';
+import { Sheet } from '../../ui/Sheet';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { TextField } from '../../ui/TextField';
+import { toast } from '../../ui/toast';
+import { useForm } from '../../ui/useForm';
+
+export function UpdateSheet({ event, lists, onClose }) {
+    const { me } = useMembership();
+    const form = useForm({
+        initial: { to: UPDATE_AUDIENCES[0].value, message: '' },
+        schema: updateSchema,
+        draft: `update/${event.id}`,
+        async onSubmit(update, requestId) {
+            const { told } = await sendEventUpdate(event.id, update, requestId);
+            toast.done(`Update sent to ${countPeople(told)}`);
+            onClose();
+        },
+    });
+    const options = UPDATE_AUDIENCES.map((option) => ({
+        ...option,
+        count: recipientsOn(lists, option.states, me.id).length,
+    }));
+    const { count } = options.find(({ value }) => value === form.values.to);
+    return (
+        <Sheet
+            title="Send an update"
+            onClose={onClose}
+            footer={<SubmitButton form={form} title={`Send to ${countPeople(count)}`} disabled={count === 0} />}
+        >
+            <Chips label="Send to" options={options} wrap {...form.field('to')} />
+            <TextField
+                label="Update"
+                placeholder="What should they know?"
+                lines={3}
+                limit={LIMITS.message}
+                {...form.field('message')}
+            />
+        </Sheet>
+    );
+}

@@ -1,0 +1,80 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { collectionOf, db, readEach, recordOf } from '../core/store.js';
+import { invitedTo } from '../domain/events.js';
+import { memberRef } from '../members/membership.js';
+import { reseatEvent } from './places.js';
+import { eventRef } from './refs.js';
+
+const BATCH_SIZE = 200;
+
+const turns = new Map();
+
+function answerOf(rsvp, member, event) {
+    const { answer, guests, updatedAt, enteredBy } = recordOf(rsvp);
+    return {
+        number: member.number,
+        answer,
+        guests: Math.min(guests, event.maxGuests),
+        answeredAt: updatedAt,
+        enteredBy,
+    };
+}
+
+/** Folds the oldest pending answers into the event's seats. Resolves to whether there may be more. */
+async function settleBatch({ communityId, eventId, now }, size) {
+    const oldestPending = collectionOf(communityId, 'rsvps')
+        .where('eventId', '==', eventId)
+        .where('pending', '==', true)
+        .orderBy('updatedAt');
+    // Read outside the transaction, which would otherwise hold up everyone who is answering at this moment.
+    const { docs: rsvps } = await oldestPending.limit(size).get();
+    if (rsvps.length === 0) return false;
+
+    await db.runTransaction(async (transaction) => {
+        const memberRefs = rsvps.map((rsvp) => memberRef(communityId, rsvp.get('userId')));
+        const [event, ...members] = await readEach([eventRef(communityId, eventId), ...memberRefs], transaction);
+        if (!event) return rsvps.forEach((rsvp) => transaction.delete(rsvp.ref));
+
+        const isInvited = invitedTo(event);
+        const answers = members.flatMap((member, index) =>
+            member && isInvited(member) ? [answerOf(rsvps[index], member, event)] : [],
+        );
+        const seating = await reseatEvent(transaction, { communityId, event, answers, now });
+        transaction.update(eventRef(communityId, eventId), seating);
+        for (const { ref, updateTime } of rsvps) {
+            transaction.update(
+                ref,
+                { pending: false, settledIn: seating.seatsVersion },
+                { lastUpdateTime: updateTime },
+            );
+        }
+    });
+    return rsvps.length === size;
+}
+
+async function settleAll(target) {
+    let size = BATCH_SIZE;
+    for (let more = true; more;) {
+        try {
+            more = await settleBatch(target, size);
+            size = BATCH_SIZE;
+        } catch (error) {
+            // An answer was changed, or settled elsewhere, since it was read. Fewer at a time are less likely to be.
+            if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+            size = Math.ceil(size / 2);
+        }
+    }
+}
+
+/** Settles all of an event's pending answers. In a rush, calls share one run after the current one. */
+export function settle(target) {
+    const key = eventRef(target.communityId, target.eventId).path;
+    const current = turns.get(key);
+    if (current) return (current.next ??= current.run.catch(() => {}).then(() => settle(target)));
+    const run = settleAll(target).finally(() => turns.delete(key));
+    turns.set(key, { run });
+    return run;
+}
+
+export const settleAnswer = ({ communityId, after, now }) =>
+    after?.pending && settle({ communityId, eventId: after.eventId, now });

@@ -1,0 +1,188 @@
+import { NOBODY } from '../../functions/domain/audience.js';
+import { addDays } from '../../functions/domain/wallClock.js';
+import { expect, test } from '../support/browser.js';
+import { planEvent } from '../support/events.js';
+import { on, repeating, TUESDAY } from '../support/plans.js';
+
+test('check 4: an event that ends before it starts is blocked at its end field', async ({ world, onPhone }) => {
+    const omar = await onPhone(world.omar, world.href('events'));
+    await omar.link('Plan an event').click();
+    await omar.field('Title').fill('Sorting night');
+    await omar.field('Ends time').fill('17:00');
+    await omar.press('Invite everyone (5)');
+    await omar.sees('The end must be after the start.');
+    await expect(omar.field('Ends time')).toHaveAttribute('aria-invalid', 'true');
+    await omar.checkAccess();
+    expect(await world.readAll('events')).toEqual([]);
+
+    await omar.page.reload();
+    await expect(omar.field('Title')).toHaveValue('Sorting night');
+    await omar.field('Ends time').fill('21:00');
+    await omar.button('Invite everyone (5)').dblclick();
+    await expect(omar.heading('Sorting night')).toBeVisible();
+    expect(await world.readAll('events')).toHaveLength(1);
+});
+
+test('a browser in New York plans 09:00 in Los Angeles, and screens and notices name the zone', async ({
+    world,
+    atDesk,
+    onPhone,
+}) => {
+    const year = new Date().getFullYear() + 1;
+    const omar = await atDesk(world.omar, world.href('events/new'), { timezoneId: 'America/New_York' });
+    await omar.field('Title').fill('Beach day');
+    await omar.field('Starts date').fill(`${year}-06-12`);
+    await omar.field('Starts time').fill('09:00');
+    await expect(omar.field('Ends date')).toHaveValue(`${year}-06-12`);
+    await expect(omar.field('Ends time')).toHaveValue('11:00');
+    await omar.press(/^Time zone/);
+    await omar.field('Search by city or country').fill('los angeles');
+    await omar.press(/^Los Angeles/);
+    await omar.press(/^Invite:/);
+    await omar.role('checkbox', /^Saturday Crew/).click();
+    await omar.role('checkbox', /^Vera/).click();
+    await omar.role('checkbox', /^Wen/).click();
+    await omar.press('Done · 3 people');
+    await omar.press('Invite 3 people');
+    await omar.sees(/12:00\sPM your time$/);
+    expect((await world.readAll('events'))[0].startsAt).toBe(Date.UTC(year, 5, 12, 16));
+
+    const vera = await onPhone(world.vera, world.href('notifications'), {
+        locale: 'en-GB',
+        timezoneId: 'Europe/London',
+    });
+    await vera.link(/^You’re invited: Beach day.*9:00 – 11:00 AM \(Los Angeles time\)/).click();
+    await vera.sees(/^0?9:00 – 11:00 Los Angeles time/);
+    await vera.sees(/17:00 your time$/);
+});
+
+test('a series is previewed, moved with a warning, and cancelled from a date on', async ({
+    world,
+    atDesk,
+    onPhone,
+}) => {
+    const omar = await atDesk(world.omar, world.href(`events/new?date=${TUESDAY}`));
+    await omar.field('Title').fill('Sorting night');
+    await omar.press(/^Repeat/);
+    await omar.choose('Weekly');
+    await omar.field('Number of dates').fill('105');
+    await omar.sees('A series can have at most 104 dates.');
+    await omar.field('Number of dates').fill('3');
+    await expect(omar.dialog().getByText(/^Tue, /)).toHaveCount(3);
+    await omar.checkAccess();
+    await omar.press('Done');
+    await omar.press('Invite everyone (5)');
+
+    const vera = await onPhone(world.vera, world.href());
+    await vera.link(/Sorting night/).click();
+    await vera.choose('Going');
+    await vera.press('All dates, note');
+    await vera.role('switch', /^Same answer for all 3 dates/).click();
+    await vera.press('Save');
+    await expect(omar.link(/^Tue.*Sorting night.*1 going/)).toHaveCount(3);
+
+    await omar.press('Edit');
+    await omar.link('This and following').click();
+    await omar.field('Starts date').fill(addDays(TUESDAY, 1));
+    await omar.press('Save');
+    await omar.sees(/^1 person signed up for the old time/);
+    await omar.confirm('Save changes');
+    await expect(omar.link(/^Wed.*Sorting night.*1 going/)).toHaveCount(3);
+
+    await omar.link(new RegExp(`^Wed ${Number(addDays(TUESDAY, 8).slice(8))} `)).click();
+    await omar.press('Event options');
+    await omar.press('Cancel event');
+    await omar.choose('This and following');
+    await omar.field('Reason').fill('The depot is closed');
+    await omar.press('Cancel and tell them');
+    await expect(omar.link(/Sorting night.*Cancelled$/)).toHaveCount(2);
+
+    await vera.press('Back');
+    await vera.link('Notifications, 3 new').click();
+    await expect(vera.link(/^Changed: Sorting night Now Wednesday.*Was Tuesday/)).toHaveCount(1);
+    await vera.link(/^Cancelled: Sorting night.*The depot is closed/).click();
+    await vera.sees('This event is cancelled');
+});
+
+test('more people are invited, a group’s newcomer too, and uninviting warns first', async ({ world, onPhone }) => {
+    const event = await planEvent(world, {
+        audience: { ...NOBODY, groupIds: [world.crew] },
+        location: 'Depot, Unit 4',
+    });
+    await event.answer(world.vera, 'going');
+    const wen = await onPhone(world.wen, world.href('events'));
+    await wen.sees('Nothing planned yet');
+    await world.as(world.ada, 'changeGroupMembers', { groupId: world.crew, add: [world.wen.id] });
+    await wen.sees('Sorting night');
+
+    const omar = await onPhone(world.omar, event.href);
+    await omar.press('Share');
+    await omar.press(/^Copy invitation/);
+    await expect.poll(omar.clipboard).toMatch(new RegExp(`^Sorting night\nTuesday.*\nDepot, Unit 4\n.*${event.href}$`));
+    await omar.press('Event options');
+    await omar.press('Invite more');
+    await omar.role('checkbox', /^Ada/).click();
+    await omar.press('Invite 1 more');
+    await expect(omar.role('group', '4 No reply')).toBeVisible();
+
+    await omar.press('Event options');
+    await omar.press('Edit');
+    await omar.press(/^Invite:/);
+    await omar.role('checkbox', /^Saturday Crew/).click();
+    await omar.press('Done · 1 person');
+    await omar.press('Save');
+    await omar.sees(/^1 person who signed up will no longer be invited/);
+    await omar.confirm('Save changes');
+    await expect(omar.role('group', '0 Going')).toBeVisible();
+    await wen.sees('Nothing planned yet');
+});
+
+test('an event is duplicated as an all-day weekend at a recent location', async ({ world, atDesk }) => {
+    const event = await planEvent(world, { location: 'Depot, Unit 4' });
+    const omar = await atDesk(world.omar, event.href);
+    await omar.press('Event options');
+    await omar.link('Duplicate').click();
+    await expect(omar.field('Starts date')).toHaveValue(addDays(TUESDAY, 7));
+    await omar.field('Title').fill('Stocktaking');
+    await omar.field('Location').fill('dep');
+    await omar.choose('Depot, Unit 4');
+    await omar.role('switch', 'All day').click();
+    await omar.field('Starts date').fill(addDays(TUESDAY, 4));
+    await omar.field('Ends date').fill(addDays(TUESDAY, 5));
+    await omar.press('Invite everyone (5)');
+    await omar.sees(/^Sat, .* – Sun, /);
+    await omar.press('Copy address');
+    expect(await omar.clipboard()).toBe('Depot, Unit 4');
+});
+
+test('the agenda is filtered, and the calendar finds a day’s events', async ({ world, onPhone }) => {
+    const series = await planEvent(world, { repeat: repeating(2), capacity: 15 });
+    await series.answer(world.vera, 'going');
+    await planEvent(world, { title: 'Crew breakfast', audience: { ...NOBODY, groupIds: [world.crew] } });
+    await planEvent(world, { title: 'Harvest drive', ...on(addDays(TUESDAY, -28)) });
+
+    const vera = await onPhone(world.vera, world.href('events'));
+    await vera.sees('3 coming up');
+    await expect(vera.heading(/^Week of/)).toHaveCount(2);
+    await vera.checkAccess();
+    await vera.choose('Going');
+    await expect(vera.link(/Sorting night|Crew/)).toHaveText(/1 going · 14 places left.*Going$/);
+    await vera.choose('To answer · 2');
+    await expect(vera.link(/To answer$/)).toHaveCount(2);
+    await vera.choose('Past');
+    await vera.sees('Harvest drive');
+    await vera.choose('Upcoming');
+    await vera.press('Filter by group');
+    await vera.choose('Saturday Crew');
+    await vera.sees('1 coming up');
+
+    await vera.press('Show calendar');
+    if (TUESDAY.slice(0, 7) !== new Date().toISOString().slice(0, 7)) await vera.press('Next month');
+    await vera.choose(/^Tuesday.*, 1 event$/);
+    await vera.sees('Crew breakfast');
+    await vera.checkAccess();
+
+    await vera.page.goto(world.href(`groups/${world.crew}?tab=events`));
+    await vera.sees('Crew breakfast');
+    await vera.seesNo('Sorting night');
+});
