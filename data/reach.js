@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { addressedBy } from '../functions/domain/audience';
 import { ITEM_TYPES } from '../functions/domain/items';
 import { reachIdOf, reachOf } from '../functions/domain/reach';
+import { ask } from './ask';
 import { useMembership } from './membership';
 import { queueReceipt } from './receipts';
 import { inCommunity } from './session';
@@ -17,7 +18,7 @@ export function useSeen(itemType, item, isShowing = true) {
     }, [me.id, community.id, itemType, itemId]);
 }
 
-/** An item's reach, live: `data` is `{ audience, seen, unseen, nudgedAt }`. Only organizers get any. */
+/** An item's reach, live: `data` is what `reachOf` gives, with `nudgedAt`. Only organizers get any. */
 export function useReach(itemType, item) {
     const { isOrganizer, directory } = useMembership();
     const live = useLive(isOrganizer && { path: inCommunity('reach', reachIdOf({ itemType, itemId: item.id })) });
@@ -25,3 +26,12 @@ export function useReach(itemType, item) {
     const reach = reachOf({ itemType, item, record: live.data, directory });
     return { ...live, data: { ...reach, nudgedAt: live.data?.nudgedAt } };
 }
+
+export const useItem = ({ itemType, itemId }) =>
+    useLive({ path: inCommunity(ITEM_TYPES[itemType].collection, itemId) });
+
+/** When someone first opened an item, read only for the rows on screen. */
+export const useSeenAt = (subject, userId) =>
+    useLive(userId && { path: inCommunity('reach', reachIdOf(subject), 'receipts', userId), keep: false }).data?.seenAt;
+
+export const nudgeUnseen = (subject) => ask('nudgeUnseen', subject);

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { useConfirm } from '../../context/DialogContext';
 import { useNow } from '../../context/useNow';
@@ -87,6 +88,7 @@ export function TaskScreen({ taskId }) {
     const live = useTask(taskId);
     const task = live.data;
     const now = useNow(task?.dueAt);
+    const page = useRef(null);
     useSeen('task', task);
     if (!task) return <UnloadedScreen live={live} thing="task" parent="tasks" besideList />;
 
@@ -99,9 +101,9 @@ export function TaskScreen({ taskId }) {
             besideList
             glow
             actions={manages(me, task) && <TaskMenu task={task} />}
-            footer={<CommentBar parentType="task" parentId={task.id} />}
+            footer={<CommentBar parentType="task" parentId={task.id} pageRef={page} />}
         >
-            <Page>
+            <Page ref={page}>
                 <TaskHeading task={task} now={now} />
                 <Segments
                     label="Status"

@@ -1,0 +1,27 @@
+import { useMembership } from '../../data/membership';
+import { useSeenAt } from '../../data/reach';
+import { STATE_NAMES } from '../../functions/domain/seats';
+import { formatAgo } from '../../utils/dates';
+import { MessageButton } from '../chat/MessageButton';
+import { groupNamesOf, PersonRow } from '../members/PersonRow';
+import { Tag } from '../ui/Tag';
+
+const replyOf = (state, hasSeen) => STATE_NAMES[state] ?? (hasSeen ? 'Opened, no reply' : 'Never opened');
+
+export function ReachRow({ subject, person, hasSeen, isAssignee, reply, now }) {
+    const { groups } = useMembership();
+    const seenAt = useSeenAt(subject, hasSeen && person.id);
+    const facts = [
+        subject.itemType === 'event' && replyOf(reply, hasSeen),
+        seenAt && formatAgo(seenAt, now),
+        groupNamesOf(person, groups),
+    ];
+    return (
+        <PersonRow
+            person={person}
+            detail={facts.filter(Boolean).join(' · ')}
+            trailing={isAssignee && <Tag label="Assignee" tone="good" />}
+            aside={<MessageButton person={person} />}
+        />
+    );
+}

@@ -1,0 +1,1 @@
+export { ReachScreen } from './ReachScreen';
