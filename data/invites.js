@@ -38,7 +38,12 @@ export async function inviteAndMail(people, onProgress) {
             part.map(({ email, code }) => mailSignInLink(email, `/join/${code}`)),
         );
         const inviteIds = part.filter((_, index) => outcomes[index].status === 'fulfilled').map(({ id }) => id);
-        await ask('noteInvitesMailed', { communityId, inviteIds });
+        try {
+            await ask('noteInvitesMailed', { communityId, inviteIds });
+        } catch {
+            // The invites exist. Starting over would mail everyone again, while the roster offers to send the rest.
+            break;
+        }
         mailed += inviteIds.length;
         if (outcomes.some(({ reason }) => reason?.code === 'quota')) break;
     }

@@ -1,13 +1,14 @@
-import { chunk } from 'es-toolkit';
+import { chunk, uniqBy } from 'es-toolkit';
 import * as v from 'valibot';
 import { memberAction } from '../core/action.js';
-import { collectionOf, db, readAll, readExisting } from '../core/store.js';
+import { collectionOf, db, idFrom, readAll, readExisting } from '../core/store.js';
 import { NOBODY } from '../domain/audience.js';
 import { id, ids } from '../domain/fields.js';
 import { groupSchema } from '../domain/groups.js';
 import { LIMITS } from '../domain/limits.js';
 import { manages } from '../domain/permissions.js';
 import { invalid, notAllowed, Refusal } from '../domain/refusal.js';
+import { groupFinder, MAX_NEW_GROUPS } from '../domain/spreadsheets/groupNames.js';
 import { fold } from '../domain/words.js';
 import { readActiveMembers, readAudienceIds, saveMembers, withGroups } from '../members/membership.js';
 import { groupRef } from './existing.js';
@@ -21,14 +22,18 @@ async function requireManager({ community, member, input }) {
     if (!manages(member, group)) throw notAllowed('Only organizers and the group’s creator can change it.');
 }
 
+const readGroupNames = (communityId, transaction) =>
+    readAll(collectionOf(communityId, 'groups').select('name'), transaction);
+
+function requireRoomFor(groupCount) {
+    if (groupCount > LIMITS.groups) throw new Refusal(`A community can have at most ${LIMITS.groups} groups.`);
+}
+
 const saveGroup = (communityId, groupId, fields) =>
     db.runTransaction(async (transaction) => {
-        const groups = await readAll(collectionOf(communityId, 'groups').select('name'), transaction);
-        const others = groups.filter((group) => group.id !== groupId);
-        if (others.length >= LIMITS.groups) throw new Refusal(`A community can have at most ${LIMITS.groups} groups.`);
-        if (others.some((group) => fold(group.name) === fold(fields.name))) {
-            throw invalid('name', 'Another group has this name.');
-        }
+        const others = (await readGroupNames(communityId, transaction)).filter((group) => group.id !== groupId);
+        requireRoomFor(others.length + 1);
+        if (groupFinder(others)(fields.name)) throw invalid('name', 'Another group has this name.');
         transaction.set(groupRef(communityId, groupId), fields, { merge: true });
     });
 
@@ -56,6 +61,29 @@ export const createGroup = memberAction(
         await saveGroup(community.id, groupId, { ...input, createdBy: member.id });
         return { groupId };
     },
+);
+
+/** Creates whichever of these groups are missing, and returns them all as `{ id, name }`. */
+export const ensureGroups = memberAction(
+    {
+        input: v.object({ names: v.pipe(v.array(groupSchema.entries.name), v.maxLength(MAX_NEW_GROUPS)) }),
+        permission: 'createGroups',
+        creates: true,
+    },
+    ({ community, member, input, newId }) =>
+        db.runTransaction(async (transaction) => {
+            const existing = await readGroupNames(community.id, transaction);
+            const findExisting = groupFinder(existing);
+            const missing = uniqBy(input.names, fold)
+                .filter((name) => !findExisting(name))
+                .map((name) => ({ id: idFrom(newId, name).slice(0, GROUP_ID_LENGTH), name }));
+            requireRoomFor(existing.length + missing.length);
+            for (const { id: groupId, name } of missing) {
+                const fields = { name, category: '', description: '', createdBy: member.id };
+                transaction.set(groupRef(community.id, groupId), fields);
+            }
+            return input.names.map(groupFinder([...existing, ...missing]));
+        }),
 );
 
 export const editGroup = memberAction({ input: v.object({ groupId: id, ...groupSchema.entries }) }, async (call) => {
