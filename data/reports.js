@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import { ask } from './ask';
 import { useMembership } from './membership';
 import { removeFiles } from './photos';
@@ -6,12 +7,14 @@ import { usePages } from './sync/usePages';
 
 const PAGE_SIZE = 20;
 
-/** For organizers: the reports that wait for a decision, newest first. */
+/** For organizers: what waits for a decision. Each row is the newest report of one thing, with `all` of its reports. */
 export function useReports() {
     const { isOrganizer } = useMembership();
-    return usePages(
+    const pages = usePages(
         isOrganizer && { path: inCommunity('reports'), orderBy: [['createdAt', 'desc']], limit: PAGE_SIZE },
     );
+    const byThing = pages.data && Object.values(groupBy(pages.data, (report) => report.path));
+    return { ...pages, data: byThing?.map((all) => ({ ...all[0], all })) };
 }
 
 export const useReportsBadge = () => useReports().data?.length ?? 0;

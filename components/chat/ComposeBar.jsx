@@ -55,7 +55,7 @@ export function ComposeBar({ label, draft: draftName, withPhotos = false, autoFo
 
     return (
         <>
-            {photos.length > 0 && <PhotoStrip photos={photos} onChange={(kept) => change({ photos: kept })} />}
+            {withPhotos && <PhotoStrip photos={photos} onChange={(kept) => change({ photos: kept })} />}
             <FieldError error={errors?.form} />
             {errors && <Counter length={body.length} limit={LIMITS.message} />}
             <View className="flex-row items-end gap-2.5">

@@ -1,6 +1,15 @@
+import { useThreads } from '../../data/chat';
 import { hrefTo } from '../../data/session';
 import { IconButton } from '../ui/IconButton';
 
 export function GroupChatButton({ group }) {
-    return <IconButton icon="chatbubbles-outline" label="Group chat" href={hrefTo(`chat/${group.id}`)} />;
+    const thread = useThreads().data?.find(({ id, muted }) => id === group.id && !muted);
+    return (
+        <IconButton
+            icon="chatbubbles-outline"
+            label="Group chat"
+            badge={thread?.unread}
+            href={hrefTo(`chat/${group.id}`)}
+        />
+    );
 }

@@ -1,1 +1,2 @@
-export const ThreadsScreen = () => null;
+export { ThreadScreen } from './ThreadScreen';
+export { ThreadsScreen } from './ThreadsScreen';

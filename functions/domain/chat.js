@@ -1,5 +1,6 @@
 import { EVERYONE_KEY } from './audience.js';
 import { isOrganizer, permissionObjection } from './permissions.js';
+import { excerpt, plural } from './words.js';
 
 /** A channel's id is its readers' key. Both people work out a direct thread's id, so a first message can wait offline. */
 export const directThreadId = (oneId, otherId) => [oneId, otherId].sort().join('_');
@@ -24,3 +25,5 @@ export function directMessageObjection(community, member, partner, hasBegun = fa
 
 export const canStartChat = (community, member, partner) =>
     partner.id !== member.id && !directMessageObjection(community, member, partner);
+
+export const previewOf = ({ body, photos }) => excerpt(body) || plural(photos.length, 'photo');
