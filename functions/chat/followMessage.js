@@ -13,8 +13,8 @@ export async function followMessage({ communityId, threadId, before, after }) {
     const partnerId = partnerIn(threadId, written.authorId);
     if (!partnerId) return;
 
-    const subject = { communityId, cause: ['message', threadId, written.id] };
-    if (!message) return retract(partnerId, subject);
+    const cause = ['message', threadId, written.id];
+    if (!message) return retract(communityId, cause);
 
     const [author, partner, marker] = await readEach([
         memberRef(communityId, message.authorId),
@@ -23,7 +23,8 @@ export async function followMessage({ communityId, threadId, before, after }) {
     ]);
     if (!author || partner?.status !== 'active' || marker?.muted) return;
     await notify([partnerId], {
-        ...subject,
+        communityId,
+        cause,
         kind: 'messages',
         actorId: author.id,
         title: `Message from ${author.name}`,
