@@ -1,0 +1,3 @@
+import { deferred } from '../../../../../components/ui/deferred';
+
+export default deferred(() => import('../../../../../components/structure/screens'), 'StructureScreen');

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useConfirm } from '../../context/DialogContext';
+import { deleteUnit } from '../../data/structure';
+import { goBack } from '../shell/DetailScreen';
+import { MenuButton } from '../ui/Menu';
+import { UnitEditor } from './UnitEditor';
+
+export function UnitMenu({ structure, unit }) {
+    const confirm = useConfirm();
+    const [editor, setEditor] = useState(null);
+
+    async function remove() {
+        const parent = structure.find(unit.parentId);
+        const consequence = parent
+            ? `Its sub-units and people move up to ${parent.name}.`
+            : 'Its sub-units move to the top. Its people stay in the community, in no unit.';
+        if (!(await confirm({ title: `Delete ${unit.name}?`, consequence, action: 'Delete unit' }))) return;
+        await deleteUnit(unit.id);
+        goBack('structure');
+    }
+
+    const items = [
+        { icon: 'create-outline', title: 'Edit or move', onPress: () => setEditor({ unit }) },
+        { icon: 'add', title: 'Add a sub-unit', onPress: () => setEditor({ parent: unit }) },
+        { icon: 'trash-outline', title: 'Delete unit', danger: true, onPress: remove },
+    ];
+    return (
+        <>
+            <MenuButton label="Unit options" title={unit.name} items={items} />
+            {editor && <UnitEditor structure={structure} {...editor} onClose={() => setEditor(null)} />}
+        </>
+    );
+}

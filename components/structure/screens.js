@@ -1,0 +1,2 @@
+export { StructureScreen } from './StructureScreen';
+export { UnitScreen } from './UnitScreen';
