@@ -1,1 +1,3 @@
-export const ApprovalsScreen = () => null;
+export { ApprovalsScreen } from './ApprovalsScreen';
+export { NewRequestScreen } from './NewRequestScreen';
+export { RequestScreen } from './RequestScreen';

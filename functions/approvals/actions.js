@@ -1,1 +1,2 @@
-export {};
+export * from './chains.js';
+export * from './requests.js';
