@@ -176,11 +176,12 @@ service cloud.firestore {
                 allow get: if isOrganizer() && may('invitePeople');
             }
 
-            // How far I have read the inbox or a thread, and whether I have muted it.
+            // How far I have read the inbox or a thread, and whether I have muted it. Reading never moves back.
             match /members/{userId}/markers/{markerId} {
                 allow read: if owns(userId);
                 allow create, update: if owns(userId) && incoming().keys().hasOnly(['readAt', 'muted'])
-                    && incoming().get('readAt', request.time) is timestamp && incoming().get('muted', false) is bool;
+                    && incoming().get('readAt', request.time) is timestamp && incoming().get('muted', false) is bool
+                    && (resource == null || !('readAt' in resource.data) || incoming().readAt >= resource.data.readAt);
             }
 
             // Events
@@ -322,6 +323,10 @@ service cloud.firestore {
 
             match /reach/{itemId} {
                 allow read: if isOrganizer();
+
+                match /receipts/{userId} {
+                    allow get: if isOrganizer();
+                }
             }
 
             // Chat. A thread's id is 'all', a group's id, or two user ids in order, joined by '_'.

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useOnline } from '../../data/network';
 import { needsAttention, useOutbox, useUnsentCount } from '../../data/sync/outbox';
 import { plural } from '../../functions/domain/words';
+import { UploadLine } from '../photos/UploadLine';
 import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -56,7 +57,7 @@ export function SyncBanner() {
     const unsent = useOutbox((outbox) => outbox.entries).filter(needsAttention);
     return (
         <>
-            {!online && <OfflineLine />}
+            {online ? <UploadLine /> : <OfflineLine />}
             {unsent.length > 0 && <UnsentLine entries={unsent} />}
         </>
     );
