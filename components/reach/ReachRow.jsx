@@ -11,15 +11,11 @@ const replyOf = (state, hasSeen) => STATE_NAMES[state] ?? (hasSeen ? 'Opened, no
 export function ReachRow({ subject, person, hasSeen, isAssignee, reply, now }) {
     const { groups } = useMembership();
     const seenAt = useSeenAt(subject, hasSeen && person.id);
-    const facts = [
-        subject.itemType === 'event' && replyOf(reply, hasSeen),
-        seenAt && formatAgo(seenAt, now),
-        groupNamesOf(person, groups),
-    ];
+    const facts = [subject.itemType === 'event' && replyOf(reply, hasSeen), seenAt && formatAgo(seenAt, now)];
     return (
         <PersonRow
             person={person}
-            detail={facts.filter(Boolean).join(' · ')}
+            detail={facts.filter(Boolean).join(' · ') || groupNamesOf(person, groups)}
             trailing={isAssignee && <Tag label="Assignee" tone="good" />}
             aside={<MessageButton person={person} />}
         />

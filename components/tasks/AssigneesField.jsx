@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useMembership } from '../../data/membership';
 import { PeopleSheet } from '../members/PeopleSheet';
-import { AvatarStack } from '../ui/Avatar';
 import { Field, PickerBox } from '../ui/Field';
 import { Text } from '../ui/Text';
 import { namesOf } from './wording';
@@ -19,11 +18,10 @@ export function AssigneesField({ value, onChange, error, groupId }) {
             <PickerBox
                 label="Assignees"
                 text={summary}
-                icon={isEmpty ? 'person-add-outline' : null}
+                icon="person-add-outline"
                 error={error}
                 onPress={() => setOpen(true)}
             >
-                <AvatarStack people={chosen} />
                 <Text tone={isEmpty ? 'soft' : 'ink'} className="flex-1 py-2">
                     {summary}
                 </Text>

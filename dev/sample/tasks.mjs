@@ -2,6 +2,7 @@ import { DateTime } from 'luxon';
 import { asDate, DAY, HOUR } from '../../functions/domain/time.js';
 import { foldAction } from '../../functions/tasks/foldAction.js';
 import { taskRef } from '../../functions/tasks/stored.js';
+import { commentBy } from './posts.mjs';
 
 /** `due` is days from today and an hour of that day; each of `steps` is a title and, if it is ticked, by whom. */
 const TASKS = [
@@ -12,6 +13,7 @@ const TASKS = [
         group: 'drivers',
         assignees: ['jonas', 'maya'],
         due: [1, 18],
+        comments: { jonas: 'Gloves are in the blue crate by the door.' },
         steps: [
             ['Count 40 pairs of gloves', 'jonas'],
             ['Collect pickers from the depot', 'maya'],
@@ -58,7 +60,7 @@ const TASKS = [
 
 export async function seedTasks({ communityId, timeZone, people, groups, as, now }) {
     const today = DateTime.fromMillis(now, { zone: timeZone }).startOf('day');
-    for (const { by, group, assignees = [], due, steps = [], ...task } of TASKS) {
+    for (const { by, group, assignees = [], due, steps = [], comments = {}, ...task } of TASKS) {
         const dueAt = due ? today.plus({ days: due[0] }).set({ hour: due[1] }).toMillis() : null;
         const input = {
             description: '',
@@ -72,6 +74,10 @@ export async function seedTasks({ communityId, timeZone, people, groups, as, now
         };
         const { taskId } = await as(people[by], 'createTask', input, now - 5 * DAY);
 
+        for (const [name, body] of Object.entries(comments)) {
+            const comment = commentBy(people[name], { parentType: 'task', parentId: taskId, body, at: now - 3 * HOUR });
+            await taskRef(communityId, taskId).collection('comments').add(comment);
+        }
         for (const [sequence, [, doer]] of steps.entries()) {
             if (!doer) continue;
             const createdAt = now - 3 * DAY + sequence * HOUR;

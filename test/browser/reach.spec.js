@@ -1,5 +1,6 @@
 import { postBy } from '../../dev/sample/posts.mjs';
 import { expect, test } from '../support/browser.js';
+import { planEvent } from '../support/events.js';
 import { addTask } from '../support/tasks.js';
 
 const row = (visitor, name) => visitor.role('main').getByRole('link', { name: new RegExp(`^${name}`) });
@@ -105,4 +106,19 @@ test('a screenful of posts is reported in one call, and a task opened offline on
     );
     await (await wen.restart(world.href('more'))).goOnline();
     await omar.sees('1/3 seen');
+});
+
+test('an event’s report tells never opened from opened with no reply', async ({ world, onPhone }) => {
+    const event = await planEvent(world);
+    await event.answer(world.viktor, 'going');
+    await onPhone(world.vera, event.href);
+    const omar = await onPhone(world.omar, event.href);
+    await omar.link('Seen by 3 of 5').click();
+    await expect(row(omar, 'Wen Zhao')).toContainText('Never opened');
+
+    await omar.choose('Seen · 3');
+    await expect(row(omar, 'Viktor Åberg')).toContainText('Going');
+    await omar.choose('Opened, no reply · 2');
+    await expect(row(omar, 'Vera Novak')).toContainText('Opened, no reply');
+    await expect(row(omar, 'Viktor Åberg')).toHaveCount(0);
 });

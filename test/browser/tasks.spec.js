@@ -68,6 +68,10 @@ test('check 6: ticking all three sub-tasks finishes a task, and unticking one re
     await expect(subTask(vera, 'Gloves')).not.toBeChecked();
     await option(omar, 'Status', 'Done').click();
     await showsStatus(vera, 'Done');
+
+    await omar.field('Add a comment').fill('The rest is in the van');
+    await omar.page.keyboard.press('Enter');
+    await vera.sees('The rest is in the van');
 });
 
 // A sweep covers every community, so no other browser test may give a task a reminder.
