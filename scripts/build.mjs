@@ -10,7 +10,8 @@ if (existsSync(settingsFile)) process.loadEnvFile(settingsFile);
 try {
     const { default: config } = await import('../app.config.js');
     requireSettings(config.extra.settings);
-    await exportWeb(ROOT, path.join(ROOT, 'dist'));
+    // Metro's cache would keep the settings of an earlier build.
+    await exportWeb(ROOT, path.join(ROOT, 'dist'), ['--clear']);
     console.log('The web app is in dist/.');
 } catch (error) {
     console.error(error.message);

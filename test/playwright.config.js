@@ -19,7 +19,6 @@ export default defineConfig({
         locale: 'en-US',
         timezoneId: 'UTC',
         contextOptions: { reducedMotion: 'reduce' },
-        serviceWorkers: 'block',
         permissions: ['clipboard-read', 'clipboard-write'],
         screenshot: 'only-on-failure',
     },

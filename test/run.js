@@ -1,22 +1,26 @@
 // `node test/run.js [part [arguments]]` runs one part of the tests, or all of them, on emulators of its own.
 import { readdirSync } from 'node:fs';
 import { execa } from 'execa';
-import { portsFrom } from '../dev/addresses.mjs';
+import { portsFrom, PROJECT_ID } from '../dev/addresses.mjs';
 import { buildApp, serveBuiltApp } from '../dev/runner/builtApp.mjs';
 import { startEmulators } from '../dev/runner/emulators.mjs';
 import { runUntilDone } from '../dev/runner/lifetime.mjs';
 import { ROOT } from '../scripts/expo.mjs';
+import { requireIndexes } from './support/indexes.js';
+
+// No trigger fires in this project, so its tests call each handler themselves.
+const QUIET_PROJECT_ID = 'demo-no-triggers';
 
 const run = (command, args, env) => execa(command, args, { cwd: ROOT, preferLocal: true, stdio: 'inherit', env });
 
-/** Arguments pick files by name. No trigger fires in this project, so these tests call each handler themselves. */
+/** Arguments pick files by name. */
 const nodeTests = (folder) => (names) => {
     const files = readdirSync(`${ROOT}/test/${folder}`).filter(
         (file) => names.length === 0 || names.some((name) => file.includes(name)),
     );
     if (files.length === 0) throw new Error(`No test in test/${folder} is named ${names.join(' or ')}.`);
     return run('node', ['--test', '--test-reporter=spec', ...files.map((file) => `test/${folder}/${file}`)], {
-        GCLOUD_PROJECT: 'demo-no-triggers',
+        GCLOUD_PROJECT: QUIET_PROJECT_ID,
     });
 };
 
@@ -45,4 +49,5 @@ await runUntilDone(async (atExit) => {
     await Promise.all([only && startEmulators({ ports, only, atExit }), needsApp && buildApp()]);
     if (needsApp) await serveBuiltApp({ ports, atExit });
     for (const part of parts) await part.run(args);
+    if (!name) await requireIndexes([PROJECT_ID, QUIET_PROJECT_ID]);
 });

@@ -7,8 +7,9 @@ import { UploadLine } from '../photos/UploadLine';
 import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { BannerButton } from './BannerButton';
 import { UnsentNotice } from './UnsentNotice';
+import { UpdateLine } from './UpdateLine';
 
 function OfflineLine() {
     const unsent = useUnsentCount();
@@ -31,15 +32,13 @@ function UnsentLine({ entries }) {
     const [open, setOpen] = useState(false);
     return (
         <>
-            <Touchable onPress={() => setOpen(true)} className="min-h-11 flex-row items-center gap-2.5 bg-bad/10 px-4">
-                <Icon name="alert-circle-outline" tone="bad" />
-                <Text variant="small" tone="bad" className="flex-1">
-                    {plural(entries.length, 'change')} could not be sent
-                </Text>
-                <Text variant="smallStrong" tone="bad">
-                    Review
-                </Text>
-            </Touchable>
+            <BannerButton
+                tone="bad"
+                icon="alert-circle-outline"
+                text={`${plural(entries.length, 'change')} could not be sent`}
+                action="Review"
+                onPress={() => setOpen(true)}
+            />
             {open && (
                 <Sheet title="Not sent" onClose={() => setOpen(false)}>
                     {entries.map((entry) => (
@@ -59,6 +58,7 @@ export function SyncBanner() {
         <>
             {online ? <UploadLine /> : <OfflineLine />}
             {unsent.length > 0 && <UnsentLine entries={unsent} />}
+            <UpdateLine />
         </>
     );
 }

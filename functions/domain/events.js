@@ -4,7 +4,6 @@ import { requiredText, text } from './fields.js';
 import { ITEM_TYPES } from './items.js';
 import { LIMITS } from './limits.js';
 import { seatsOf } from './seats.js';
-import { HOUR } from './time.js';
 
 export const CANCELLED = 'This event is cancelled.';
 
@@ -38,9 +37,6 @@ export function answerObjection(event, now) {
     if (now >= event.startsAt) return 'This event has started.';
     return now >= locksAt(event) ? 'Replies are closed.' : null;
 }
-
-/** When those who have not replied can next be reminded. */
-export const nextChaseAt = (event) => (event.chasedAt ?? -Infinity) + HOUR;
 
 /** `{ id, person, seat }` rows for each state and for `noReply`: the waiting in their turn, the rest by name. */
 export function guestListsOf(event, directory) {

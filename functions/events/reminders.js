@@ -6,13 +6,13 @@ import {
     answerObjection,
     guestListsOf,
     isAhead,
-    nextChaseAt,
     recipientsOn,
     UPDATE_AUDIENCES,
     updateSchema,
 } from '../domain/events.js';
 import { id } from '../domain/fields.js';
-import { Refusal, refuseIf } from '../domain/refusal.js';
+import { nudgeObjection } from '../domain/nudges.js';
+import { refuseIf } from '../domain/refusal.js';
 import { asDate } from '../domain/time.js';
 import { readDirectory } from '../members/membership.js';
 import { announce } from '../notifications/announce.js';
@@ -23,7 +23,7 @@ import { noticeAbout } from './wording.js';
 async function tellLists(transaction, event, states, notice) {
     const userIds = recipientsOn(guestListsOf(event, await readDirectory(notice.communityId)), states, notice.actorId);
     announce(transaction, userIds, notice);
-    return { told: userIds.length };
+    return { count: userIds.length };
 }
 
 export const chaseReplies = memberAction({ input: v.object({ eventId: id }) }, (call) =>
@@ -31,7 +31,7 @@ export const chaseReplies = memberAction({ input: v.object({ eventId: id }) }, (
         const { community, member, now } = call;
         const event = await readManagedEvent(call, transaction);
         refuseIf(answerObjection(event, now));
-        if (now < nextChaseAt(event)) throw new Refusal('They were reminded less than an hour ago.');
+        refuseIf(nudgeObjection(event.chasedAt, now));
         transaction.update(eventRef(community.id, event.id), { chasedAt: asDate(now) });
         return tellLists(transaction, event, ['noReply'], {
             ...noticeAbout(community.id, event, 'chased', now),

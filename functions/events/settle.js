@@ -1,4 +1,5 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
+import { inRounds } from '../core/inRounds.js';
 import { collectionOf, db, readEach, recordOf } from '../core/store.js';
 import { invitedTo } from '../domain/events.js';
 import { memberRef } from '../members/membership.js';
@@ -6,8 +7,6 @@ import { reseatEvent } from './places.js';
 import { eventRef } from './refs.js';
 
 const BATCH_SIZE = 200;
-
-const turns = new Map();
 
 function answerOf(rsvp, member, event) {
     const { answer, guests, updatedAt, enteredBy } = recordOf(rsvp);
@@ -66,15 +65,10 @@ async function settleAll(target) {
     }
 }
 
-/** Settles all of an event's pending answers. In a rush, calls share one run after the current one. */
-export function settle(target) {
-    const key = eventRef(target.communityId, target.eventId).path;
-    const current = turns.get(key);
-    if (current) return (current.next ??= current.run.catch(() => {}).then(() => settle(target)));
-    const run = settleAll(target).finally(() => turns.delete(key));
-    turns.set(key, { run });
-    return run;
-}
+const settleInRounds = inRounds((path, targets) => settleAll(targets.at(-1)));
+
+/** Settles all of an event's pending answers. In a rush, many calls share one round. */
+export const settle = (target) => settleInRounds(eventRef(target.communityId, target.eventId).path, target);
 
 export const settleAnswer = ({ communityId, after, now }) =>
     after?.pending && settle({ communityId, eventId: after.eventId, now });

@@ -57,7 +57,7 @@ test('guests, a note, a waitlist that moves up, and answers entered by an organi
     await vera.sees('You’re going with 1 guest');
 
     await omar.press('Remind 2');
-    await expect(omar.button(/^Remind again at/)).toBeDisabled();
+    await expect(omar.button(/^Again at/)).toBeDisabled();
     await omar.press('Send update');
     await omar.field('Update').fill('Use the side door');
     await omar.press('Send to 1 person');

@@ -162,9 +162,9 @@ test('cancelling tells Going, Maybe and the waitlist once, and no reminder follo
 test('those who have not replied are reminded at most once an hour, and an update reaches its list', async () => {
     const { event, vera, wen, titlesFor } = await arrange();
     await event.answer(vera, 'going');
-    assert.deepEqual(await event.manage('chaseReplies'), { told: 3 });
+    assert.deepEqual(await event.manage('chaseReplies'), { count: 3 });
     await assert.rejects(event.manage('chaseReplies'), /less than an hour/);
-    assert.deepEqual(await event.manage('sendEventUpdate', { to: 'going', message: 'Side door' }), { told: 1 });
+    assert.deepEqual(await event.manage('sendEventUpdate', { to: 'going', message: 'Side door' }), { count: 1 });
     assert.deepEqual(await titlesFor(wen), ['Please reply: Sorting night']);
     assert.deepEqual(await titlesFor(vera), ['Update from Omar Haddad: Sorting night']);
 });

@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
-import { BUILT_APP } from '../../dev/runner/builtApp.mjs';
 import { originOf } from '../../dev/runner/visitors.mjs';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -72,15 +70,11 @@ export class Visitor {
             text,
         );
 
-    /** Cuts the network. The app's own files still load, as they do once it is installed. */
+    /** Cuts the network, once the service worker holds the app's own files. */
     async goOffline() {
-        const context = this.page.context();
-        offlineContexts.add(context);
-        await context.route(`${originOf('app')}/**`, (route) => {
-            const file = route.request().isNavigationRequest() ? 'index.html' : new URL(route.request().url()).pathname;
-            return route.fulfill({ path: path.join(BUILT_APP, decodeURIComponent(file)) });
-        });
-        await context.setOffline(true);
+        await this.page.waitForFunction(() => navigator.serviceWorker.controller);
+        offlineContexts.add(this.page.context());
+        await this.page.context().setOffline(true);
     }
 
     goOnline = () => this.page.context().setOffline(false);

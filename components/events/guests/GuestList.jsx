@@ -1,16 +1,18 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { chaseReplies } from '../../../data/events';
 import { useMembership } from '../../../data/membership';
 import { useNotes } from '../../../data/rsvps';
+import { answerObjection, recipientsOn } from '../../../functions/domain/events';
 import { manages } from '../../../functions/domain/permissions';
-import { search } from '../../../functions/domain/words';
+import { formatCount, search } from '../../../functions/domain/words';
+import { NudgeButton } from '../../reach/NudgeButton';
 import { Chips } from '../../ui/Chips';
 import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { EmptyState, NoMatches } from '../../ui/states';
 import { SearchBox } from '../../ui/TextField';
 import { AnswerForSheet } from './AnswerForSheet';
-import { ChaseButton } from './ChaseButton';
 import { exportGuests } from './exportGuests';
 import { GuestRow } from './GuestRow';
 import { useCounts } from './useCounts';
@@ -26,6 +28,8 @@ export function GuestList({ event, lists, header, now }) {
 
     const isManager = manages(membership.me, event);
     const entersAnswers = isManager && event.status === 'scheduled';
+    const toChase =
+        isManager && !answerObjection(event, now) && recipientsOn(lists, ['noReply'], membership.me.id).length;
     const shown = counts.some(({ value }) => value === chosen) ? chosen : 'going';
     // Someone looking for a name rarely knows which list it is on.
     const rows = query.trim()
@@ -56,7 +60,14 @@ export function GuestList({ event, lists, header, now }) {
                                 onChange={setQuery}
                                 className="shrink grow basis-40"
                             />
-                            {isManager && <ChaseButton event={event} lists={lists} />}
+                            {toChase > 0 && (
+                                <NudgeButton
+                                    title={`Remind ${formatCount(toChase)}`}
+                                    look="outline"
+                                    lastAt={event.chasedAt}
+                                    onSend={() => chaseReplies(event.id)}
+                                />
+                            )}
                             {isManager && (
                                 <IconButton
                                     icon="download-outline"

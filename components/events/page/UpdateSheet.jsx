@@ -17,8 +17,8 @@ export function UpdateSheet({ event, lists, onClose }) {
         schema: updateSchema,
         draft: `update/${event.id}`,
         async onSubmit(update, requestId) {
-            const { told } = await sendEventUpdate(event.id, update, requestId);
-            toast.done(`Update sent to ${countPeople(told)}`);
+            const sent = await sendEventUpdate(event.id, update, requestId);
+            toast.done(`Update sent to ${countPeople(sent.count)}`);
             onClose();
         },
     });

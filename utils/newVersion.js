@@ -1,0 +1,2 @@
+/** Phones get new versions from their store. */
+export const onNewVersion = () => {};
