@@ -39,4 +39,11 @@ const projectFor = (platform) => ({
     moduleNameMapper: { '^@firebase/firestore$': require.resolve('@firebase/firestore') },
 });
 
-export default { projects: ['ios', 'android'].map(projectFor), maxWorkers: 2, testTimeout: 300_000, forceExit: true };
+const faults = { ...projectFor('ios'), displayName: 'faults', testMatch: ['<rootDir>/test/faults/*.test.js'] };
+
+export default {
+    projects: [projectFor('ios'), projectFor('android'), faults],
+    maxWorkers: 2,
+    testTimeout: 300_000,
+    forceExit: true,
+};

@@ -24,14 +24,18 @@ const nodeTests = (folder) => (names) => {
     });
 };
 
+const jestTests = (projects, env) => (args) =>
+    run('jest', [...args, '--config', 'test/jest.config.js', '--selectProjects', ...projects], env);
+
 const PARTS = {
     domain: { run: nodeTests('domain') },
     rules: { run: nodeTests('rules'), emulators: ['auth', 'firestore'] },
     functions: { run: nodeTests('functions'), emulators: ['auth', 'firestore'] },
     native: {
-        run: (args) => run('jest', ['--config', 'test/jest.config.js', ...args]),
+        run: jestTests(['ios', 'android']),
         emulators: ['auth', 'firestore', 'functions'],
     },
+    faults: { run: jestTests(['faults'], { GCLOUD_PROJECT: QUIET_PROJECT_ID }), emulators: ['auth', 'firestore'] },
     browser: {
         run: (args) => run('playwright', ['test', '--config', 'test/playwright.config.js', ...args]),
         emulators: ['auth', 'firestore', 'functions'],

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { Refusal } from '../../functions/domain/refusal';
 import { personalStorage } from '../../utils/deviceStorage';
 import { newId, nextSequence } from '../ids';
-import { isOnline } from '../network';
+import { isOnline, useNetwork } from '../network';
 import { currentCommunityId } from '../session';
 import { deliver, MARKER_LIFETIME } from './deliver';
 import { forgetCopies } from './feeds';
@@ -111,6 +111,8 @@ export function resumeOutbox(userId) {
         (await storage.entries()).map(([, entry]) => (isStale(entry) ? { ...entry, status: 'stale' } : entry)),
     );
 }
+
+useNetwork.subscribe(({ online }) => online && resumeOutbox(useOutbox.getState().userId));
 
 export const needsAttention = (entry) => entry.status === 'refused' || entry.status === 'stale';
 

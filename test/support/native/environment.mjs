@@ -6,6 +6,9 @@ export default class extends ReactNativeEnvironment {
         await super.setup();
         const modules = [
             '../world.js',
+            '../events.js',
+            '../tasks.js',
+            '../triggers.js',
             '../../../dev/sample/seed.mjs',
             '../../../functions/schedule/sweep.js',
             '../../../functions/core/store.js',
