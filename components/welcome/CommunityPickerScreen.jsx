@@ -6,7 +6,7 @@ import { inviteObjection } from '../../functions/domain/invites';
 import { ROLE_NAMES } from '../../functions/domain/permissions';
 import { WelcomeScreen } from '../shell/WelcomeScreen';
 import { CommunityMark } from '../ui/Avatar';
-import { Button } from '../ui/Button';
+import { Button, TextButton } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
@@ -74,6 +74,9 @@ export function CommunityPickerScreen() {
                 <Button title="Create a community" icon="add" href="/new-community" />
             </View>
             <SignedInAs />
+            {communities.data?.length === 0 && (
+                <TextButton title="Delete my account" tone="soft" className="self-start" href="/delete-account" />
+            )}
         </WelcomeScreen>
     );
 }

@@ -1,12 +1,11 @@
 import writeXlsxFile from 'write-excel-file/node';
 import { expect, test } from '../support/browser.js';
 import { mailedLink } from '../support/mail.js';
+import { chooseFiles } from '../support/photos.js';
 import { createWorld, uniqueEmail } from '../support/world.js';
 
-async function chooseFile(visitor, name, content) {
-    const [chooser] = await Promise.all([visitor.page.waitForEvent('filechooser'), visitor.press('Choose a file')]);
-    await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-}
+const chooseFile = (visitor, name, content) =>
+    chooseFiles(visitor, 'Choose a file', { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 
 const invitedNames = async (world) => (await world.readAll('invites')).map(({ name }) => name).sort();
 
