@@ -4,10 +4,11 @@ import { EVERYONE_KEY } from '../../functions/domain/audience.js';
 import { directThreadId } from '../../functions/domain/chat.js';
 import { asDate, DAY, HOUR, MINUTE } from '../../functions/domain/time.js';
 import { memberRef } from '../../functions/members/membership.js';
+import { storePicture } from './pictures.mjs';
 
 const READ_UP_TO = 25 * MINUTE;
 
-/** Each line is `[how long ago, author, text]`. A thread is named by a group, by two people, or as everyone's. */
+/** Each line is `[how long ago, author, text, picture]`. A thread is everyone's, a group's or two people's. */
 const THREADS = {
     everyone: [
         [
@@ -26,7 +27,7 @@ const THREADS = {
         [2 * HOUR, 'grace', 'Someone left a green flask at the depot. It is on the shelf by the door.'],
     ],
     crew: [
-        [DAY + 2 * HOUR, 'maya', 'The forecast is dry, so we are on.'],
+        [DAY + 2 * HOUR, 'maya', 'The river is back down, so we are on.', 5],
         [DAY + HOUR, 'bea', 'I’ll bring flapjacks.'],
         [62 * MINUTE, 'maya', 'Morning! The north gate is open.'],
         [61 * MINUTE, 'maya', 'Park on the grass, not the towpath.'],
@@ -64,8 +65,9 @@ export async function seedChat({ communityId, people, groups, as, now }) {
         const readers = name in channels ? ['dana', 'maya', 'jonas'] : name.split(' ');
         const readerIds = readers.map((reader) => people[reader].id);
         const threadId = channels[name] ?? directThreadId(...readerIds);
-        for (const [sequence, [ago, author, body]] of lines.entries()) {
-            const message = { authorId: people[author].id, body, photos: [], sequence, createdAt: asDate(now - ago) };
+        for (const [sequence, [ago, author, body, picture]] of lines.entries()) {
+            const photos = picture ? [await storePicture(picture)] : [];
+            const message = { authorId: people[author].id, body, photos, sequence, createdAt: asDate(now - ago) };
             batch.set(messagesOf(communityId, threadId).doc(`line${sequence}`), message);
         }
         for (const readerId of readerIds) {

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser.js';
 import { between, openMenuOf, send, threadIn } from '../support/chat.js';
+import { addPhotos, expectLoaded, expectRemoved } from '../support/photos.js';
 import { listenForPush } from '../support/push.js';
 
 test('a group talks, with badges that agree on the list, the tab and a second device', async ({
@@ -37,14 +38,19 @@ test('a group talks, with badges that agree on the list, the tab and a second de
     await phone.press('Copy text');
     await expect.poll(phone.clipboard).toBe('Bring gloves\nand boots');
 
+    await addPhotos(phone);
+    await expect(phone.button('Remove photo 1')).toBeVisible();
     await send(phone, 'Wrong chat');
     await viktor.sees('Wrong chat');
+    await expectLoaded(viktor.button('Photo 1 of 1'));
+    const [photo] = (await world.readAll(`threads/${world.crew}/messages`)).flatMap(({ photos }) => photos);
     await phone.checkAccess();
     await openMenuOf(phone, 'Wrong chat');
     await phone.press('Delete');
     await phone.sees('Delete this message?');
     await phone.confirm('Delete');
     await viktor.seesNo('Wrong chat');
+    await expectRemoved(photo.storageKey);
     await expect(viktor.link(/^Saturday Crew/)).toContainText('You: Bring gloves');
 
     await phone.field('Message').fill('Half a thought');

@@ -46,10 +46,12 @@ export function threadIn(world, threadId) {
     };
 }
 
+const menuButtonOf = (visitor, text) => visitor.button(`Message options: ${text}`);
+
 export async function send(visitor, text) {
     await visitor.field('Message').fill(text);
     await visitor.press('Send');
-    await visitor.sees(text);
+    await menuButtonOf(visitor, text).waitFor();
 }
 
-export const openMenuOf = (visitor, text) => visitor.press(`Message options: ${text}`);
+export const openMenuOf = (visitor, text) => menuButtonOf(visitor, text).click();
