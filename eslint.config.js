@@ -46,7 +46,7 @@ module.exports = defineConfig([
         languageOptions: { globals: globals.node },
     },
     {
-        files: ['test/native/**', 'test/support/native/**'],
+        files: ['test/{native,faults}/**', 'test/support/native/**'],
         languageOptions: { globals: globals.jest },
     },
 ]);
