@@ -43,7 +43,7 @@ export function MessageRow({ threadId, message, opensDay, opensRun, closesRun, n
     }
 
     return (
-        <View className={opensRun ? 'pt-3' : 'pt-0.5'}>
+        <View className={opensRun ? 'pt-3' : 'pt-[3px]'}>
             {opensDay && <DayDivider instant={message.createdAt} />}
             {newCount > 0 && <NewDivider count={newCount} />}
             <Bubble

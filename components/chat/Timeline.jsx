@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useOnline } from '../../data/network';
 import { IconButton } from '../ui/IconButton';
 import { List } from '../ui/List';
@@ -9,13 +9,17 @@ import { MessageRow } from './MessageRow';
 
 const SCREENS_AHEAD = 1.5;
 
-/** Always one line, so that the messages below it never move. */
+/** It keeps its height when it has nothing to say, so that the messages below it never move. */
 function TopLine({ hasMore }) {
     const older = useOnline() ? 'Loading older messages…' : 'Older messages need a connection';
     return (
-        <Text variant="small" tone="soft" numberOfLines={1} className="pt-2 text-center">
-            {hasMore ? older : 'This is where the chat begins'}
-        </Text>
+        <View className="h-10 justify-end">
+            {hasMore && (
+                <Text variant="small" tone="soft" numberOfLines={1} className="text-center">
+                    {older}
+                </Text>
+            )}
+        </View>
     );
 }
 

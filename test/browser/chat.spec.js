@@ -1,5 +1,6 @@
+import { chunk } from 'es-toolkit';
 import { expect, test } from '../support/browser.js';
-import { between, openMenuOf, send, threadIn } from '../support/chat.js';
+import { between, history, openMenuOf, send, threadIn } from '../support/chat.js';
 import { addPhotos, expectLoaded, expectRemoved } from '../support/photos.js';
 import { listenForPush } from '../support/push.js';
 
@@ -43,6 +44,8 @@ test('a group talks, with badges that agree on the list, the tab and a second de
     await send(phone, 'Wrong chat');
     await viktor.sees('Wrong chat');
     await expectLoaded(viktor.button('Photo 1 of 1'));
+    await expect.poll(() => world.read(`members/${world.viktor.id}/markers/${world.crew}`)).not.toBeNull();
+    await expect(viktor.link(/^Saturday Crew/)).toContainText(/Vera Novak: Wrong chat$/);
     const [photo] = (await world.readAll(`threads/${world.crew}/messages`)).flatMap(({ photos }) => photos);
     await phone.checkAccess();
     await openMenuOf(phone, 'Wrong chat');
@@ -110,10 +113,14 @@ test('a direct message is one tap from a member, notifies, and stays when its au
 
 test('a newcomer to 200 messages has no badge, then 1, and scrolls back without a jump', async ({ world, onPhone }) => {
     const thread = threadIn(world, world.crew);
-    await thread.fill(200, [world.vera, world.vera, world.viktor]);
+    // A few at a time: the emulator runs triggers one by one, and those of other tests would wait behind all 200.
+    for (const lines of chunk(history(200, [world.vera, world.vera, world.viktor]), 10)) {
+        await thread.fill(lines);
+        await expect.poll(thread.summary, { intervals: [100] }).toMatchObject({ preview: lines.at(-1).body });
+    }
     const wen = await onPhone(world.wen, world.href('chat'));
     await world.as(world.omar, 'changeGroupMembers', { groupId: world.crew, add: [world.wen.id] });
-    await expect(wen.link(/^Saturday Crew/)).toContainText(/Line 200$/, { timeout: 90_000 });
+    await expect(wen.link(/^Saturday Crew/)).toContainText(/Line 200$/);
     await wen.sees('All caught up');
     await expect(wen.link('Chat')).toBeVisible();
 
@@ -129,10 +136,13 @@ test('a newcomer to 200 messages has no badge, then 1, and scrolls back without 
             const distance = (line) => Math.abs(line.getBoundingClientRect().top - 200);
             return lines.sort((a, b) => distance(a) - distance(b))[0].textContent;
         });
+    const hasRoomAbove = () =>
+        wen
+            .text('Loading older messages…')
+            .evaluateAll((lines, step) => lines.every((line) => line.getBoundingClientRect().top < -step), STEP);
     await wen.page.mouse.move(200, 400);
     for (let line = await lineNearTop(); Number(line.slice(5)) > 15; line = await lineNearTop()) {
-        await expect(wen.text('Loading older messages…')).not.toBeInViewport();
-        await expect.poll(() => topOf(/^(Loading older|This is where)/)).toBeLessThan(-STEP);
+        await expect.poll(hasRoomAbove).toBe(true);
         const before = await topOf(line);
         await wen.page.mouse.wheel(0, -STEP);
         await expect.poll(async () => Math.abs((await topOf(line)) - before - STEP), line).toBeLessThan(3);
@@ -161,8 +171,8 @@ test('a thread opens at the first new message, and whatever is typed stays text'
     for (const text of texts) await thread.say(world.wen, text);
     const vera = await onPhone(world.vera, thread.href);
     await expect(vera.heading('6 new')).toBeInViewport();
-    await expect(vera.page.getByRole('link')).toHaveCount(0);
     for (const text of texts.slice(0, -1)) {
+        await expect(vera.text(text).getByRole('link')).toHaveCount(0);
         const { x, width } = await vera.text(text).boundingBox();
         expect(x + width).toBeLessThan(vera.page.viewportSize().width);
         expect(await vera.text(text).evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { createPeople, enrol } from '../../dev/sample/cast.mjs';
 import { communityRef, db } from '../../functions/core/store.js';
 import { unreadIn } from '../../functions/domain/unread.js';
-import { between, threadIn } from '../support/chat.js';
+import { between, history, threadIn } from '../support/chat.js';
 import { createWorld, uniqueEmail } from '../support/world.js';
 
 const unreadFor = async (world, person, thread) =>
@@ -50,7 +50,7 @@ test('a deleted message leaves the summary, also when the news of its writing co
 test('a summary keeps the newest hundred, and passes over what is no message', async () => {
     const world = await createWorld();
     const thread = threadIn(world, 'all');
-    await thread.fill(120, [world.vera]);
+    await thread.fill(history(120, [world.vera]));
     for (const after of await world.readAll('threads/all/messages')) await thread.deliver({ after });
     await thread.deliver({ after: await thread.say(world.wen, 42, { photos: null }) });
     const { recent, preview } = await thread.summary();

@@ -16,6 +16,12 @@ export const messageBy = ({ id }, body, createdAt = new Date()) => ({
     createdAt,
 });
 
+/** "Line 1" to "Line <count>", a minute apart and ending a minute ago, by each of `people` in turn. */
+export const history = (count, people) =>
+    Array.from({ length: count }, (_, index) =>
+        messageBy(people[index % people.length], `Line ${index + 1}`, new Date(Date.now() - (count - index) * MINUTE)),
+    );
+
 /** A thread of a world, written to as its members' apps would. */
 export function threadIn(world, threadId) {
     const messages = messagesOf(world.id, threadId);
@@ -32,12 +38,7 @@ export function threadIn(world, threadId) {
             return read(await messages.add({ ...messageBy(person, body), ...fields }));
         },
 
-        /** "Line 1" to "Line <count>", a minute apart and ending a minute ago, by each of `people` in turn. */
-        fill: (count, people) =>
-            writeInBatches([...Array(count).keys()], (batch, index) => {
-                const createdAt = new Date(Date.now() - (count - index) * MINUTE);
-                batch.set(messages.doc(), messageBy(people[index % people.length], `Line ${index + 1}`, createdAt));
-            }),
+        fill: (lines) => writeInBatches(lines, (batch, line) => batch.set(messages.doc(), line)),
 
         async bodies() {
             const { docs } = await messages.orderBy('createdAt').get();
