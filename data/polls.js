@@ -25,8 +25,8 @@ function useTally(postId) {
 }
 
 /**
- * A post's poll as I may see it: the options that I have `chosen`, whether that is still `sending`, whether the
- * results are `revealed` to me, and those `results` as a live source.
+ * A post's poll as I may see it: my `vote` (null for none, undefined until known), whether the results are
+ * `revealed` to me, and those `results` as a live source.
  */
 export function usePoll(post, now) {
     const { me } = useMembership();
@@ -39,7 +39,7 @@ export function usePoll(post, now) {
     const tally = useTally(revealed && !isUnpublished(post) && post.id);
     const data =
         tally.data === undefined ? undefined : resultsOf(post.poll, tally.data, vote && [me.number, vote.optionIds]);
-    return { chosen: vote?.optionIds ?? [], sending: Boolean(vote?.sending), revealed, results: { ...tally, data } };
+    return { vote, revealed, results: { ...tally, data } };
 }
 
 export const castVote = (post, optionIds) =>

@@ -4,6 +4,7 @@ import { ask } from './ask';
 import { readableBy, useMembership } from './membership';
 import { enqueueWithPhotos, removeFiles } from './photos';
 import { inCommunity, myId } from './session';
+import { discardEntry, useOutbox } from './sync/outbox';
 import { useLive } from './sync/useLive';
 import { usePages } from './sync/usePages';
 import { SERVER_TIME, timeAt } from './sync/values';
@@ -52,6 +53,14 @@ export const publishPost = (postId, { body, photos, poll, audience }) =>
             },
         },
     });
+
+/** For a post that still waits for its photos, a function that drops it unsent. */
+export function useWithdrawal(postId) {
+    const isItsEntry = ({ status, write }) =>
+        status === 'held' && write.mode === 'set' && write.path === postPath(postId);
+    const entryId = useOutbox(({ entries }) => entries.find(isItsEntry)?.id);
+    return entryId && (() => discardEntry(entryId));
+}
 
 const storageKeysOf = (photos) => photos.map((photo) => photo.storageKey);
 

@@ -17,10 +17,11 @@ import { PollOption } from './PollOption';
 
 const inOneLine = (...parts) => parts.filter(Boolean).join(' · ');
 
-function standingOf({ sending, revealed, results }, isAsked) {
-    if (sending) return 'Sending your vote';
+function standingOf({ vote, revealed, results }, isAsked) {
+    if (vote?.sending) return 'Sending your vote';
     if (revealed) return results.data && plural(results.data.voters, 'voter');
-    return isAsked ? 'Vote to see the results' : 'Only the people it was sent to can vote';
+    if (!isAsked) return 'Only the people it was sent to can vote';
+    return vote === null && 'Vote to see the results';
 }
 
 /** A post's poll: its options to vote on, with their results once I may see them. */
@@ -29,13 +30,14 @@ export function Ballot({ post }) {
     const now = useNow(poll.closesAt);
     const isAsked = isAmongReaders(useMembership().me, post);
     const mine = usePoll(post, now);
+    const chosen = mine.vote?.optionIds ?? [];
     const results = mine.results.data;
     const closed = isClosed(poll, now);
 
     async function choose(optionId) {
-        const isChosen = mine.chosen.includes(optionId);
+        const isChosen = chosen.includes(optionId);
         if (isChosen && !poll.multiChoice) return;
-        const optionIds = poll.multiChoice ? toggled(mine.chosen, [optionId], !isChosen) : [optionId];
+        const optionIds = poll.multiChoice ? toggled(chosen, [optionId], !isChosen) : [optionId];
         if (optionIds.length === 0) return toast.problem('A vote needs at least one option. Choose another first.');
         knock();
         await castVote(post, optionIds);
@@ -59,7 +61,7 @@ export function Ballot({ post }) {
                         poll={poll}
                         optionId={optionId}
                         results={results}
-                        checked={mine.chosen.includes(optionId)}
+                        checked={chosen.includes(optionId)}
                         disabled={closed || !isAsked || isUnpublished(post)}
                         onPress={() => choose(optionId)}
                     />

@@ -51,7 +51,7 @@ function OptionsField({ value: options, onChange, error }) {
 }
 
 export function PollFields({ form, onRemove }) {
-    const { closes } = form.values;
+    const { question, closes } = form.values;
     return (
         <Section
             title="Poll"
@@ -59,7 +59,12 @@ export function PollFields({ form, onRemove }) {
             className="rounded-card border border-line px-4 pb-4 pt-1"
         >
             <View className="gap-4">
-                <TextField label="Question" limit={LIMITS.title} {...form.field('question')} />
+                <TextField
+                    label="Question"
+                    autoFocus={question === ''}
+                    limit={LIMITS.title}
+                    {...form.field('question')}
+                />
                 <OptionsField {...form.field('options')} />
             </View>
             <View>
@@ -75,7 +80,7 @@ export function PollFields({ form, onRemove }) {
                 />
                 <SwitchRow
                     title="Closing time"
-                    detail="Without one it stays open until you close it"
+                    detail="Or close it yourself later"
                     value={closes !== null}
                     onChange={(on) => form.set({ closes: on ? inThreeDays() : null })}
                 />

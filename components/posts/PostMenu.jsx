@@ -2,7 +2,7 @@ import { useConfirm } from '../../context/DialogContext';
 import { useNow } from '../../context/useNow';
 import { useMembership } from '../../data/membership';
 import { closePoll } from '../../data/polls';
-import { deletePost, isUnpublished, pinPost } from '../../data/posts';
+import { deletePost, isUnpublished, pinPost, useWithdrawal } from '../../data/posts';
 import { hrefTo } from '../../data/session';
 import { closingObjection, isClosed } from '../../functions/domain/polls';
 import { useReport } from '../reports/useReport';
@@ -24,6 +24,7 @@ const TAKING_DOWN = {
     consequence: `${DELETING.consequence} Its author is told.`,
     action: 'Take down',
 };
+const WITHDRAWING = { ...DELETING, consequence: 'Nobody has seen it yet. Its text and photos will be lost.' };
 
 export function PostMenu({ post, look, onDeleted }) {
     const { me, isOrganizer } = useMembership();
@@ -31,7 +32,8 @@ export function PostMenu({ post, look, onDeleted }) {
     const report = useReport({ path: `posts/${post.id}`, authorId: post.authorId });
     const now = useNow(post.poll?.closesAt);
     const isMine = post.authorId === me.id;
-    const removal = isMine ? DELETING : TAKING_DOWN;
+    const withdraw = useWithdrawal(post.id);
+    const removal = withdraw ? WITHDRAWING : isMine ? DELETING : TAKING_DOWN;
 
     async function togglePin() {
         await pinPost(post.id, !post.pinnedAt);
@@ -44,7 +46,7 @@ export function PostMenu({ post, look, onDeleted }) {
 
     async function remove() {
         if (!(await confirm(removal))) return;
-        await deletePost(post.id);
+        await (withdraw ? withdraw() : deletePost(post.id));
         toast.done(isMine ? 'Post deleted' : 'Post taken down');
         onDeleted?.();
     }
@@ -55,6 +57,7 @@ export function PostMenu({ post, look, onDeleted }) {
         title: 'Copy text',
         onPress: () => copyText(post.body, 'Text'),
     };
+    const removing = { icon: 'trash-outline', title: removal.action, danger: true, onPress: remove };
     const items = [
         isMine && { icon: 'create-outline', title: 'Edit post', href: hrefTo(`posts/${post.id}/edit`) },
         isOrganizer && {
@@ -65,11 +68,15 @@ export function PostMenu({ post, look, onDeleted }) {
         canClose && { icon: 'lock-closed-outline', title: CLOSING.action, onPress: close },
         copy,
         report.menuItem,
-        (isMine || isOrganizer) && { icon: 'trash-outline', title: removal.action, danger: true, onPress: remove },
+        (isMine || isOrganizer) && removing,
     ];
     return (
         <>
-            <MenuButton label="Post options" look={look} items={isUnpublished(post) ? [copy] : items} />
+            <MenuButton
+                label="Post options"
+                look={look}
+                items={isUnpublished(post) ? [copy, withdraw && removing] : items}
+            />
             {report.sheet}
         </>
     );

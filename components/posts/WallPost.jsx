@@ -13,12 +13,12 @@ import { PostContent } from './PostContent';
 import { PostMenu } from './PostMenu';
 
 /** A post is seen once it has shown whole, or filled a quarter of the wall, for a second. */
-export const SEEN_ON_A_WALL = { minimumViewTime: 1000, viewAreaCoveragePercentThreshold: 25 };
+export const SEEN_ON_A_WALL = { id: 'seen', minimumViewTime: 1000, viewAreaCoveragePercentThreshold: 25 };
 
 export function WallPost({ post }) {
     const [inView, setInView] = useState(false);
     const isFocused = useIsFocused();
-    useViewability(({ key, isViewable }) => setInView(isViewable && key === post.id));
+    useViewability(({ key, isViewable }) => setInView(isViewable && key === post.id), SEEN_ON_A_WALL.id);
     useSeen('post', post, inView && isFocused);
     return (
         <Card role="article">

@@ -38,6 +38,8 @@ function stylesFor(colors) {
         paragraph: { marginTop: 0, marginBottom: 0 },
         textgroup: { width: '100%' },
         strong: bold,
+        // Space Grotesk has no italic, and only browsers slant a font that has none.
+        em: Platform.select({ ios: { fontFamily: 'System' }, android: { fontFamily: 'sans-serif' } }),
         ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, heading])),
         link: { color: colors.accent },
         blockquote: { backgroundColor: 'transparent', borderColor: colors.line, marginLeft: 0, paddingLeft: 12 },

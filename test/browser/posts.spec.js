@@ -154,7 +154,7 @@ test('whatever people write in posts and comments stays text, inside the screen'
         'We are a 501(c)(3) 👩🏽‍🌾🦆',
     ];
     await world.write('posts/word', postBy(world.omar, { body: 'W'.repeat(5000) }));
-    await world.write('posts/odd', postBy(world.omar, { body: [...lines, 'https://example.org/map'].join('\n\n') }));
+    await world.write('posts/odd', postBy(world.omar, { body: [...lines, 'https://example.org/map'].join('\n') }));
     const vera = await onPhone(world.vera, world.href('posts/odd'));
     for (const line of lines) {
         await comment(vera, line);
