@@ -12,9 +12,9 @@ module.exports = {
     theme: {
         colors: { transparent: 'transparent', ...Object.fromEntries(tokens) },
         fontFamily: {
-            grotesk: ['SpaceGrotesk_400Regular'],
-            'grotesk-medium': ['SpaceGrotesk_500Medium'],
-            'grotesk-bold': ['SpaceGrotesk_700Bold'],
+            grotesk: ['SpaceGrotesk_400Regular', 'system-ui', 'sans-serif'],
+            'grotesk-medium': ['SpaceGrotesk_500Medium', 'system-ui', 'sans-serif'],
+            'grotesk-bold': ['SpaceGrotesk_700Bold', 'system-ui', 'sans-serif'],
         },
         extend: { borderRadius: { card: '28px' }, maxWidth: { column: '760px', wide: '1120px' } },
     },

@@ -1,5 +1,6 @@
 import { httpsCallable } from 'firebase/functions';
 import { Refusal } from '../functions/domain/refusal';
+import { MINUTE } from '../functions/domain/time';
 import { connection } from './connection';
 import { isOnline } from './network';
 import { currentCommunityId } from './session';
@@ -9,7 +10,7 @@ export async function ask(action, input = {}) {
     if (!isOnline()) throw new Refusal('You are offline. Try again when you are back.', { code: 'unavailable' });
     await connection.auth.authStateReady();
     try {
-        const act = httpsCallable(connection.functions, 'act');
+        const act = httpsCallable(connection.functions, 'act', { timeout: 5 * MINUTE });
         return (await act({ action, input: { communityId: currentCommunityId(), ...input } })).data;
     } catch (error) {
         // Only the server's own refusals carry details.

@@ -5,6 +5,7 @@ import { portsFrom, PROJECT_ID } from '../dev/addresses.mjs';
 import { buildApp, serveBuiltApp } from '../dev/runner/builtApp.mjs';
 import { startEmulators } from '../dev/runner/emulators.mjs';
 import { runUntilDone } from '../dev/runner/lifetime.mjs';
+import { withoutTriggers } from '../dev/runner/withoutTriggers.mjs';
 import { ROOT } from '../scripts/expo.mjs';
 import { requireIndexes } from './support/indexes.js';
 
@@ -52,6 +53,7 @@ await runUntilDone(async (atExit) => {
 
     await Promise.all([only && startEmulators({ ports, only, atExit }), needsApp && buildApp()]);
     if (needsApp) await serveBuiltApp({ ports, atExit });
+    if (only.includes('functions')) await withoutTriggers((await import('./stored/releases.js')).restoreReleases);
     for (const part of parts) await part.run(args);
     if (!name) await requireIndexes([PROJECT_ID, QUIET_PROJECT_ID]);
 });

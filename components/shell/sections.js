@@ -55,7 +55,8 @@ export function useCommunitySections() {
 
 export function useCurrentSection() {
     const segments = useSegments();
-    return segments[segments.indexOf('[community]') + 1] ?? '';
+    const section = segments[segments.indexOf('[community]') + 1] ?? '';
+    return section === 'posts' ? '' : section;
 }
 
 /** What is new in each section, by its path. */

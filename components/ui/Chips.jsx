@@ -4,7 +4,7 @@ import { formatCount } from '../../functions/domain/words';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Chip({ title, selected, role = 'radio', ...props }) {
+export function Chip({ title, selected, role = 'radio', tight = false, ...props }) {
     return (
         <Touchable
             role={role}
@@ -13,7 +13,7 @@ export function Chip({ title, selected, role = 'radio', ...props }) {
             {...props}
         >
             <View
-                className={`min-h-9 min-w-11 items-center justify-center rounded-full px-3.5 ${selected ? 'bg-fill-blue' : 'bg-well'}`}
+                className={`min-h-9 min-w-11 items-center justify-center rounded-full ${tight ? 'px-1.5' : 'px-3.5'} ${selected ? 'bg-fill-blue' : 'bg-well'}`}
             >
                 <Text variant="smallStrong" tone={selected ? 'white' : 'soft'} numberOfLines={1}>
                     {title}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { Unseen } from './Unseen';
 
 export const INPUT_TEXT = 'font-grotesk-medium text-[1rem] text-ink';
 
@@ -50,8 +51,13 @@ export function Field({ label, note, error, hint, children }) {
 /** A control that looks like a field and opens a picker. It shows `text`, or its children. */
 export function PickerBox({ label, icon, text, error, onPress, className = '', children }) {
     return (
-        <Touchable label={`${label}: ${text}`} onPress={onPress} className={`${fieldBox({ error })} ${className}`}>
+        <Touchable
+            label={children ? undefined : `${label}: ${text}`}
+            onPress={onPress}
+            className={`${fieldBox({ error })} ${className}`}
+        >
             {icon && <Icon name={icon} />}
+            {children && <Unseen>{label}:</Unseen>}
             {children ?? <Text className="flex-1 py-2">{text}</Text>}
         </Touchable>
     );

@@ -36,7 +36,8 @@ async function deliverWrite(userId, entry) {
         const expiresAt = new Date(Date.now() + MARKER_LIFETIME);
         await batch.set(doc(connection.db, 'users', userId, 'ops', entry.id), { expiresAt }).commit();
         return LANDED;
-    } catch {
+    } catch (error) {
+        if (error.code !== 'permission-denied') console.error(error);
         // Firestore retries whatever can be retried, so a rejection is final.
         return explainDenial(userId, entry).catch(() => UNKNOWN);
     }

@@ -67,7 +67,7 @@ class Feed {
         if (saved) this.prime(saved.data);
     }
 
-    #receive({ data, fromCache, hasPendingWrites }) {
+    #receive({ data, isFull, fromCache, hasPendingWrites }) {
         if (fromCache && !this.state.confirmed) {
             // Firestore's cache starts empty and holds only scraps until the server has answered once.
             if (this.state.data !== undefined) return;
@@ -75,7 +75,7 @@ class Feed {
             this.#publish(hasSome ? { ...WAITING, data } : { ...WAITING, problem: 'offline' });
             return;
         }
-        this.#publish({ data, problem: null, confirmed: true });
+        this.#publish({ data, isFull, problem: null, confirmed: true });
         if (!hasPendingWrites && this.source.keep !== false) copies?.save(this.copyKey, data, this.source);
     }
 

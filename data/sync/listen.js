@@ -2,11 +2,15 @@ import { chunk } from 'es-toolkit/array';
 import * as firestore from 'firebase/firestore';
 import { toRecord } from '../../functions/domain/records';
 import { connection } from '../connection';
+import { isUsable } from './shapes';
 import { arrange, isDocument } from './source';
 
 const MAX_DISJUNCTIONS = 30;
 
-const recordOf = (snapshot) => toRecord(snapshot.id, snapshot.data({ serverTimestamps: 'estimate' }));
+function recordOf(snapshot) {
+    const record = toRecord(snapshot.id, snapshot.data({ serverTimestamps: 'estimate' }));
+    return isUsable(snapshot.ref.parent.id, record) ? record : null;
+}
 
 function toQuery({ path, everywhere, where = [], orderBy = [], limit }) {
     return firestore.query(
@@ -33,17 +37,20 @@ function split(source) {
 function listenToQuery(source, onResult, onError) {
     // Unchanged documents keep their record, so that their rows do not render again.
     const records = new Map();
+    let data = [];
     const onSnapshot = (snapshot) => {
-        for (const { type, doc } of snapshot.docChanges()) {
+        const changes = snapshot.docChanges();
+        for (const { type, doc } of changes) {
             if (type === 'removed') records.delete(doc.ref.path);
             else records.set(doc.ref.path, recordOf(doc));
         }
-        onResult({ data: snapshot.docs.map((doc) => records.get(doc.ref.path)), ...snapshot.metadata });
+        if (changes.length > 0) data = snapshot.docs.flatMap((doc) => records.get(doc.ref.path) ?? []);
+        onResult({ data, isFull: snapshot.size >= source.limit, ...snapshot.metadata });
     };
     return firestore.onSnapshot(toQuery(source), { includeMetadataChanges: true }, onSnapshot, onError);
 }
 
-/** Calls `onResult({ data, fromCache, hasPendingWrites })` as a source changes. Returns the function that stops it. */
+/** Calls `onResult({ data, isFull, fromCache, hasPendingWrites })` as a source changes, until it is stopped. */
 export function listen(source, onResult, onError) {
     if (isDocument(source)) {
         const onSnapshot = (snapshot) => onResult({ data: recordOf(snapshot), ...snapshot.metadata });
@@ -61,6 +68,7 @@ export function listen(source, onResult, onError) {
         const rows = results.flatMap(({ data }) => data);
         onResult({
             data: arrange(source, rows).slice(0, source.limit),
+            isFull: rows.length >= source.limit || results.some(({ isFull }) => isFull),
             fromCache: results.some(({ fromCache }) => fromCache),
             hasPendingWrites: results.some(({ hasPendingWrites }) => hasPendingWrites),
         });
@@ -74,7 +82,7 @@ export async function fetchOnce(source) {
     if (isDocument(source))
         return recordOf(await firestore.getDocFromServer(firestore.doc(connection.db, source.path)));
     const snapshots = await Promise.all(split(source).map((part) => firestore.getDocsFromServer(toQuery(part))));
-    const rows = snapshots.flatMap((snapshot) => snapshot.docs.map(recordOf));
+    const rows = snapshots.flatMap((snapshot) => snapshot.docs.map(recordOf)).filter(Boolean);
     return arrange(source, rows).slice(0, source.limit);
 }
 

@@ -2,6 +2,7 @@ import { personalStorage } from '../../utils/deviceStorage';
 
 // Android gives an app 6 MB and Safari 2.5 million characters; the rest is kept for the outbox and drafts.
 const MAX_CHARACTERS = 2_000_000;
+const MAX_COPIES = 600;
 const SAVE_DELAY = 200;
 
 /** The last data seen of each source, for showing at once and while offline. The least recently saved go first. */
@@ -13,9 +14,9 @@ export function openSavedCopies(userId) {
         const sizes = await storage.entries('size/');
         sizes.sort(([, a], [, b]) => b.essential - a.essential || b.savedAt - a.savedAt);
         let total = 0;
-        for (const [sizeKey, { characters }] of sizes) {
-            total += characters;
-            if (total > MAX_CHARACTERS) await storage.remove(sizeKey, sizeKey.replace('size/', 'data/'));
+        for (const [rank, [sizeKey, { characters }]] of sizes.entries()) {
+            if (rank < MAX_COPIES && total + characters <= MAX_CHARACTERS) total += characters;
+            else await storage.remove(sizeKey, sizeKey.replace('size/', 'data/'));
         }
     }
 

@@ -33,10 +33,10 @@ export function usePages(source) {
     const pages = useLiveEach(source ? pageSources(source, bounds) : [null]);
     const [first] = pages;
     const last = pages.at(-1);
-    const hasMore = last.data === undefined ? !last.problem : last.data.length >= source.limit;
+    const hasMore = last.data === undefined ? !last.problem : (last.isFull ?? last.data.length >= source.limit);
 
     function loadMore() {
-        if (!hasMore || !last.confirmed) return;
+        if (!hasMore || !last.confirmed || !last.data?.length) return;
         const next = [...bounds, last.data.at(-1)[source.orderBy[0][0]]];
         feedFor(pageSources(source, next).at(-2)).prime(last.data.filter((row) => !row.sending));
         setPaging({ key, bounds: next });

@@ -25,7 +25,7 @@ async function startExpo({ ports, address, lan, atExit }) {
     await untilItSays(child, 'Waiting on', path.join(LOCAL_FOLDER, String(ports.app), 'expo.log'));
 
     // Metro bundles on the first request; making it here means that the printed address opens at once.
-    const origin = `http://${address}:${ports.app}`;
+    const origin = `http://${LOOPBACK}:${ports.app}`;
     const [, bundle] = (await (await fetch(origin)).text()).match(/<script src="([^"]+)"/);
     const response = await fetch(new URL(bundle.replaceAll('&amp;', '&'), origin));
     if (!response.ok) throw new Error(`The app does not bundle: ${await response.text()}`);

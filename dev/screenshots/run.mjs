@@ -1,12 +1,9 @@
 // `npm run screenshots -- [scene names]` pictures the sample community on phone and desk, light and dark.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { chromium } from '@playwright/test';
-import { chromiumOptions } from '../../scripts/chromium.mjs';
-import { portsFrom } from '../addresses.mjs';
-import { buildApp, serveBuiltApp } from '../runner/builtApp.mjs';
-import { LOCAL_FOLDER, startEmulators } from '../runner/emulators.mjs';
+import { LOCAL_FOLDER } from '../runner/emulators.mjs';
 import { runUntilDone } from '../runner/lifetime.mjs';
+import { openStage } from '../runner/stage.mjs';
 import { DEVICES, originOf, signIn } from '../runner/visitors.mjs';
 
 const OUTPUT = path.join(LOCAL_FOLDER, 'screenshots');
@@ -48,13 +45,9 @@ async function pictureAll(browser, device, scenes, sample) {
 }
 
 await runUntilDone(async (atExit) => {
-    const ports = portsFrom(process.env.GOODTURN_PORT ?? 8300);
-    await Promise.all([startEmulators({ ports, atExit }), buildApp()]);
-    await serveBuiltApp({ ports, atExit });
+    const browser = await openStage({ atExit });
     const sample = await (await import('../sample/seed.mjs')).seedSample();
     const scenes = await scenesNamed(process.argv.slice(2));
-    const browser = await chromium.launch(chromiumOptions());
-    atExit(() => browser.close());
     await Promise.all(Object.keys(DEVICES).map((device) => pictureAll(browser, device, scenes, sample)));
     console.log(`The pictures are in ${path.relative('', OUTPUT)}.`);
 });

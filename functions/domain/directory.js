@@ -10,9 +10,14 @@ export const pageOf = (memberNumber) => String(Math.floor(memberNumber / PAGE_SI
 export const toEntry = ({ number, name, photoKey, role, status, groupIds, orgUnitId, joinedAt }) =>
     JSON.stringify([number, name, photoKey, role, status, groupIds, orgUnitId, joinedAt]);
 
-function toPerson([id, entry]) {
-    const [number, name, photoKey, role, status, groupIds, orgUnitId, joinedAt] = JSON.parse(entry);
-    return { id, number, name, photoKey, role, status, groupIds, orgUnitId, joinedAt, foldedName: fold(name) };
+/** A damaged entry costs one person their name, and not everyone the directory. */
+function toPeople([id, entry]) {
+    try {
+        const [number, name, photoKey, role, status, groupIds, orgUnitId, joinedAt] = JSON.parse(entry);
+        return [{ id, number, name, photoKey, role, status, groupIds, orgUnitId, joinedAt, foldedName: fold(name) }];
+    } catch {
+        return [];
+    }
 }
 
 const unknown = (id) => ({
@@ -28,7 +33,7 @@ const byName = (a, b) => (a.foldedName === b.foldedName ? a.number - b.number : 
 
 /** Everyone who is or was a member, from the directory's pages. `active` is sorted by name. */
 export function openDirectory(pages) {
-    const people = pages.flatMap((page) => Object.entries(page.people).map(toPerson));
+    const people = pages.flatMap((page) => Object.entries(page.people).flatMap(toPeople));
     const byId = new Map(people.map((person) => [person.id, person]));
     const byNumber = new Map(people.map((person) => [person.number, person]));
     return {

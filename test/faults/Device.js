@@ -89,6 +89,7 @@ export class Device {
     /** Ends the app at once, with whatever it had on the wire. */
     kill() {
         this.#life.isOver = true;
+        this.app.useNetwork.setState({ online: false });
         return firestore.terminate(this.#life.db);
     }
 

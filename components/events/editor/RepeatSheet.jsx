@@ -49,7 +49,7 @@ function patternsFor(date) {
 
 function Weekdays({ date, value, onChange }) {
     return (
-        <View className="flex-row flex-wrap gap-x-1.5">
+        <View className="flex-row flex-wrap justify-between">
             {[1, 2, 3, 4, 5, 6, 7].map((weekday) => {
                 const isOn = value.includes(weekday);
                 const isOnlyOne = isOn && value.length === 1;
@@ -57,6 +57,7 @@ function Weekdays({ date, value, onChange }) {
                     <Chip
                         key={weekday}
                         role="checkbox"
+                        tight
                         title={nameDay(dayOf(date).set({ weekday }), 'weekday')}
                         selected={isOn}
                         onPress={() => isOnlyOne || onChange(toggled(value, [weekday], !isOn))}

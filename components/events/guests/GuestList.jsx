@@ -56,6 +56,7 @@ export function GuestList({ event, lists, header, now }) {
                         <View className="flex-row flex-wrap items-center gap-2">
                             <SearchBox
                                 label="Search names"
+                                placeholder="Search"
                                 value={query}
                                 onChange={setQuery}
                                 className="shrink grow basis-40"

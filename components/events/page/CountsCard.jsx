@@ -8,7 +8,7 @@ import { Meter } from '../../ui/Meter';
 import { Text } from '../../ui/Text';
 import { GoingFaces } from '../GoingFaces';
 import { useCounts } from '../guests/useCounts';
-import { dotted, STATE_TONES } from '../wording';
+import { STATE_TONES } from '../wording';
 
 function describePlaces(event, lists) {
     const counts = countSeats(seatsOf(event));
@@ -18,7 +18,7 @@ function describePlaces(event, lists) {
         left === 0
             ? `Full at ${plural(event.capacity, 'place')}`
             : left && `${formatCount(left)} of ${plural(event.capacity, 'place')} left`;
-    return dotted(places, guests > 0 && `${plural(guests, 'guest')} counted`);
+    return [places, guests > 0 && `Includes ${plural(guests, 'guest')}`].filter(Boolean);
 }
 
 /** An event's counts. Its children follow them, below a line. */
@@ -27,7 +27,7 @@ export function CountsCard({ event, lists, linksToGuests = false, children }) {
     const parts = counts
         .filter(({ value }) => value !== 'noReply')
         .map(({ value, count }) => ({ tone: STATE_TONES[value], value: count }));
-    const places = describePlaces(event, lists);
+    const places = describePlaces(event, lists).join(linksToGuests ? '\n' : ' · ');
     return (
         <Card className="gap-3">
             <View className="flex-row flex-wrap gap-x-2 gap-y-1">

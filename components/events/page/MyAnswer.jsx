@@ -76,7 +76,7 @@ export function MyAnswer({ event, now }) {
     );
     return (
         <View className="flex-row flex-wrap items-center gap-x-5 gap-y-2.5">
-            <View className="shrink grow basis-72 flex-row flex-wrap items-center gap-x-2">
+            <View className="shrink grow-[9] basis-72 flex-row flex-wrap items-center gap-x-2">
                 <View aria-live="polite" className="shrink grow basis-44">
                     <Text variant="strong">
                         {standing ? describeStanding(standing) : isOpen ? 'Are you coming?' : 'You didn’t reply'}

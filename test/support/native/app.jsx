@@ -34,7 +34,7 @@ afterEach(() => expect(errors.splice(0)).toEqual([]));
 
 /** Renders the whole app against the emulators, signed in as `person` (or as nobody), at an address. */
 export async function openApp(person, href) {
-    if (person) {
+    if (person && person.id !== useSession.getState().user?.id) {
         await signInAs(person.email);
         await waitFor(() => expect(useSession.getState().user?.id).toBe(person.id));
     }

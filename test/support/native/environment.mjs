@@ -6,6 +6,8 @@ export default class extends ReactNativeEnvironment {
         await super.setup();
         const modules = [
             '../world.js',
+            '../routes.js',
+            '../../stored/releases.js',
             '../events.js',
             '../tasks.js',
             '../triggers.js',

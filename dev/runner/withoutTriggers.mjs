@@ -1,0 +1,9 @@
+import { originOf } from './visitors.mjs';
+
+export async function withoutTriggers(work) {
+    const switchTriggers = (verb) => fetch(`${originOf('hub')}/functions/${verb}BackgroundTriggers`, { method: 'PUT' });
+    await switchTriggers('disable');
+    const result = await work();
+    await switchTriggers('enable');
+    return result;
+}
