@@ -4,7 +4,7 @@ import { personalStorage, sharedStorage } from '../utils/deviceStorage';
 import { connection } from './connection';
 import { dropAllKept } from './media/keptFiles';
 import { resumeRemovals } from './media/removals';
-import { useNetwork, watchNetwork } from './network';
+import { watchNetwork } from './network';
 import { stopPush } from './push';
 import { myId, useSession } from './session';
 import { switchFeedsTo } from './sync/feeds';
@@ -38,7 +38,6 @@ async function adopt(user) {
 
 export async function startSession() {
     await watchNetwork();
-    useNetwork.subscribe(({ online }) => online && resumeOutbox(useSession.getState().user?.id));
     // Firebase asks its server before it names the user; the saved screens need not wait for that.
     const lastUser = await sharedStorage.get('user');
     if (lastUser) await adopt(lastUser);

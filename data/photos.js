@@ -25,18 +25,23 @@ export function enqueueWithPhotos(intent, photos = intent.write.data?.photos ?? 
     return enqueue(keptKeys.length > 0 ? { ...intent, status: 'held', keptKeys, uploaded: {} } : intent);
 }
 
+function explainFailure() {
+    throw new Refusal('A file didn’t upload. Check your connection and try again.', { code: 'unavailable' });
+}
+
 async function storedNow(file) {
     const { storageKey } = file;
     if (!isKept(storageKey)) return file;
-    if (!uploadedNow.has(storageKey)) uploadedNow.set(storageKey, await upload(storageKey));
+    if (!uploadedNow.has(storageKey)) uploadedNow.set(storageKey, await upload(storageKey).catch(explainFailure));
     return { ...file, storageKey: uploadedNow.get(storageKey) };
 }
 
 /** The files as stored records, for an action that cannot queue. A second try uploads only what is missing. */
-export const uploadNow = (files) =>
-    Promise.all(files.map(storedNow)).catch(() => {
-        throw new Refusal('A file didn’t upload. Check your connection and try again.', { code: 'unavailable' });
-    });
+export async function uploadNow(files) {
+    const stored = [];
+    for (const file of files) stored.push(await storedNow(file));
+    return stored;
+}
 
 /** Replaces the photo of my `profile`; with null, removes it. */
 export function changeProfilePhoto(profile, photo) {
@@ -66,8 +71,8 @@ export function useFileUrl(storageKey) {
 
 /** Keeps a form's files on the device while it shows them, and lets go of those that it drops. */
 export function useKeptFiles(files) {
-    const keys = keysOf(files).join(' ');
-    useEffect(() => holdKept(keys.split(' ')), [keys]);
+    const keys = JSON.stringify(keysOf(files));
+    useEffect(() => holdKept(JSON.parse(keys)), [keys]);
 }
 
 /** The upload that a file is waiting for, as `{ entryId, failed }`, or null. */

@@ -1,5 +1,6 @@
 /**
- * Carries notifications to a device while the app is closed. A deployment hands its own to `start`.
+ * Carries notifications to a device while the app is closed. A deployment hands its own to `start`;
+ * test/contracts/pushService.js tests one.
  *
  * @typedef {object} PushService
  * @property {(userId: string) => Promise<void>} register

@@ -21,8 +21,14 @@ export const isHeld = (entry) => entry.status === 'held';
 export const awaitedKeys = (entry) => entry.keptKeys.filter((key) => !entry.uploaded[key]);
 
 export async function upload(keptKey, albumId = null) {
-    const { storageKey } = await within(PATIENCE, connection.mediaStore.upload(await openKept(keptKey), albumId));
-    return storageKey;
+    const sending = connection.mediaStore.upload(await openKept(keptKey), albumId);
+    try {
+        return (await within(PATIENCE, sending)).storageKey;
+    } catch (error) {
+        // A slow upload cannot be called off, and nothing will name the file if it still arrives.
+        sending.then(({ storageKey }) => removeFiles([storageKey])).catch(() => {});
+        throw error;
+    }
 }
 
 /** The entry as it is stored now, if it is still held: another tab may have got further with it. */

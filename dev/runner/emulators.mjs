@@ -43,6 +43,7 @@ export async function startEmulators({
     ports,
     host = LOOPBACK,
     only = 'auth,firestore,functions',
+    heap = '1g',
     dataFolder,
     atExit,
 }) {
@@ -67,7 +68,7 @@ export async function startEmulators({
     process.env.METADATA_SERVER_DETECTION = 'none';
     const env = {
         TMPDIR: temporary,
-        JAVA_TOOL_OPTIONS: '-Xmx1g',
+        JAVA_TOOL_OPTIONS: `-Xmx${heap}`,
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         NO_UPDATE_NOTIFIER: '1',
     };

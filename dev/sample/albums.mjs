@@ -2,7 +2,9 @@ import { photosOf } from '../../functions/albums/refs.js';
 import { summarizeAlbum } from '../../functions/albums/summarizeAlbum.js';
 import { writeInBatches } from '../../functions/core/store.js';
 import { asDate, DAY, MINUTE } from '../../functions/domain/time.js';
+import { postRef } from '../../functions/posts/refs.js';
 import { storePicture } from './pictures.mjs';
+import { postBy } from './posts.mjs';
 
 const ALBUMS = [
     { title: 'Mill Bridge cleanup', daysAgo: 5, count: 11, by: ['dana', 'jonas', 'maya', 'amir'] },
@@ -31,4 +33,8 @@ export async function seedAlbums({ communityId, people, groups, as, now }) {
         await writeInBatches(photos, (batch, photo) => batch.set(photosOf(communityId, albumId).doc(), photo));
         await summarizeAlbum({ communityId, albumId });
     }
+
+    const body = 'The river below Mill Bridge, without a bottle in sight. Add your own photos to the album!';
+    const photos = await Promise.all([25, 26, 28].map(storePicture));
+    await postRef(communityId, 'riverPhotos').set(postBy(people.maya, { body, photos, at: now - 4 * DAY }));
 }
