@@ -37,6 +37,7 @@ const AS_PEOPLE_SAVE_IT = {
     'UTF-16 and tabs': Buffer.from(`\ufeff${csv(CLEAN, '\t')}`, 'utf16le'),
     'few accents among much English': csv(CLEAN.map((row) => [...row, NOTE, NOTE])),
     'mixed line endings': csv(CLEAN).replace('\r\n', '\r').replace('\r\n', '\n'),
+    'a stray null and ruled lines': `-----\n${csv(CLEAN).replace('Pat', 'P\0at')}\n-----`,
     'title rows': `sep=;\nVolunteers, spring\nQuestions?;dana@example.org\n\n${csv(CLEAN, ';')}`,
     'empty rows and columns': csv(CLEAN.flatMap((row) => [['', ...row], ['', '', ' ', ''], []])),
     'capitals and padding': csv([
