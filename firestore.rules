@@ -132,6 +132,11 @@ service cloud.firestore {
                 return isMember() && (hasRole(me(), 'organizer') || item.readers.hasAny(me().keys));
             }
 
+            // An organizer passes `canRead` without the item being looked at, so its existence is asked apart.
+            function canAddTo(collection, id) {
+                return exists(pathTo(collection, id)) && canRead(stored(collection, id));
+            }
+
             // A member may learn that something is gone.
             function isMissing() {
                 return isMember() && resource == null;
@@ -265,7 +270,7 @@ service cloud.firestore {
 
                 match /comments/{commentId} {
                     allow read: if canRead(post());
-                    allow create: if canRead(post()) && isNewComment('post', postId);
+                    allow create: if canAddTo('posts', postId) && isNewComment('post', postId);
                     allow delete: if isMissing() || owns(resource.data.authorId);
                 }
 
@@ -310,13 +315,13 @@ service cloud.firestore {
 
                 match /actions/{actionId} {
                     allow read: if owns(resource.data.authorId);
-                    allow create: if isNewRemark() && worksOn(stored('tasks', taskId))
+                    allow create: if isNewRemark() && exists(pathTo('tasks', taskId)) && worksOn(stored('tasks', taskId))
                         && (isTick(incoming()) || isStatusChange(incoming()));
                 }
 
                 match /comments/{commentId} {
                     allow read: if canRead(stored('tasks', taskId));
-                    allow create: if canRead(stored('tasks', taskId)) && isNewComment('task', taskId);
+                    allow create: if canAddTo('tasks', taskId) && isNewComment('task', taskId);
                     allow delete: if isMissing() || owns(resource.data.authorId);
                 }
             }
@@ -375,7 +380,7 @@ service cloud.firestore {
 
                 match /photos/{photoId} {
                     allow read: if canRead(stored('albums', albumId));
-                    allow create: if owns(incoming().uploaderId) && canRead(stored('albums', albumId))
+                    allow create: if owns(incoming().uploaderId) && canAddTo('albums', albumId)
                         && hasExactly(incoming(), ['uploaderId', 'storageKey', 'width', 'height', 'createdAt'])
                         && isImage(incoming()) && incoming().createdAt == request.time;
                     allow delete: if isMissing() || owns(resource.data.uploaderId);
