@@ -30,7 +30,7 @@ const pick = (list) => list[roll(list.length)];
 
 async function arrange() {
     const world = await backend.createWorld();
-    await world.permit('postCommunityWall', 'volunteer');
+    for (const permission of ['postCommunityWall', 'createPolls']) await world.permit(permission, 'volunteer');
     const devices = [];
     for (let count = 0; count < CLIENTS; count += 1)
         devices.push(new Device(await world.addMember(`Member ${count}`), world.id));
