@@ -1,4 +1,4 @@
-import { db, idFrom } from '../core/store.js';
+import { db, read } from '../core/store.js';
 import { notify } from './notify.js';
 
 /**
@@ -7,11 +7,13 @@ import { notify } from './notify.js';
  */
 export function announce(writer, userIds, notice) {
     if (userIds.every((userId) => userId === notice.actorId)) return;
-    writer.set(db.collection('announcements').doc(idFrom(notice.communityId, ...notice.cause)), { userIds, notice });
+    writer.set(db.collection('announcements').doc(), { userIds, notice });
 }
 
 export async function spreadAnnouncement({ after }) {
-    if (!after) return;
+    const ref = after && db.collection('announcements').doc(after.id);
+    // It may have been spread already, or erased with its actor's account.
+    if (!ref || !(await read(ref))) return;
     await notify(after.userIds, after.notice);
-    await db.collection('announcements').doc(after.id).delete();
+    await ref.delete();
 }
