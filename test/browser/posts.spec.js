@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { commentBy, postBy } from '../../dev/sample/posts.mjs';
 import { MINUTE } from '../../functions/domain/time.js';
 import { expect, test } from '../support/browser.js';
+import { addPhotos, expectKeptFiles, failUploads } from '../support/photos.js';
 
 const postsOf = (visitor) => visitor.role('article');
 const postOf = (visitor, hasText) => postsOf(visitor).filter({ hasText });
@@ -177,4 +178,18 @@ test('whatever people write in posts and comments stays text, inside the screen'
     await comment(vera, 'M'.repeat(4000));
     expect(await rightEdgeOf('W'.repeat(5000))).toBeLessThan(width);
     expect(await rightEdgeOf('M'.repeat(4000))).toBeLessThan(width);
+});
+
+test('a post whose photo will not upload can be given up', async ({ world, atDesk }) => {
+    const omar = await atDesk(world.omar, world.href('posts/new'));
+    await failUploads(omar);
+    await addPhotos(omar);
+    await expect(omar.button('Remove photo 1')).toBeVisible();
+    await omar.press('Post to 5 people');
+    await openMenu(omar, 'Sending');
+    await omar.press('Delete post');
+    await omar.sees(/^Nobody has seen it yet/);
+    await omar.confirm('Delete post');
+    await omar.sees('No posts yet');
+    await expectKeptFiles(omar, 0);
 });
