@@ -60,7 +60,7 @@ export function ApprovalsScreen() {
             section="approvals"
             title="Approvals"
             eyebrow={count ? `${count} waiting for you` : 'Ask and decide'}
-            headline="Our approvals"
+            headline="My approvals"
             create={create}
         >
             <List

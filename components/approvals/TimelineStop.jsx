@@ -16,7 +16,7 @@ export function TimelineStop({ userId, caption, icon, tone = 'soft', isLast, asi
                     <Avatar person={person} />
                     {icon && (
                         <View
-                            className={`absolute -bottom-1 -right-1.5 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-card ${TONES[tone].fill}`}
+                            className={`absolute -bottom-2 -right-2 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-card ${TONES[tone].fill}`}
                         >
                             <Icon name={icon} tone="white" size={12} />
                         </View>

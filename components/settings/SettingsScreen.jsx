@@ -15,7 +15,7 @@ import { PermissionMatrix } from './PermissionMatrix';
 const TABS = [
     { value: 'community', label: 'Community', Content: CommunitySettings },
     { value: 'permissions', label: 'Permissions', Content: PermissionMatrix },
-    { value: 'chains', label: 'Approval chains', Content: ChainSettings },
+    { value: 'chains', label: 'Approvals', Content: ChainSettings },
 ];
 
 function OneAtATime({ tab }) {

@@ -3,14 +3,14 @@ import { ScrollView, View } from 'react-native';
 import { CommunityCard, UnitCard } from './UnitCard';
 import { UnitTree } from './UnitTree';
 
-const Stem = () => <View className="h-[20px] w-[2px] self-center bg-line" />;
+const Stem = () => <View className="h-[20px] w-[2px] self-center bg-soft/40" />;
 
 /** One unit's share of the line that joins it to its siblings. */
 const Crossbar = ({ isFirst, isLast }) => (
     <View className="h-[2px] flex-row">
-        <View className={`flex-1 ${isFirst ? '' : 'bg-line'}`} />
-        <View className="w-[2px] bg-line" />
-        <View className={`flex-1 ${isLast ? '' : 'bg-line'}`} />
+        <View className={`flex-1 ${isFirst ? '' : 'bg-soft/40'}`} />
+        <View className="w-[2px] bg-soft/40" />
+        <View className={`flex-1 ${isLast ? '' : 'bg-soft/40'}`} />
     </View>
 );
 

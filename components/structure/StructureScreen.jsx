@@ -5,6 +5,7 @@ import { useMembership } from '../../data/membership';
 import { useStructure } from '../../data/structure';
 import { TopScreen } from '../shell/TopScreen';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { Page } from '../ui/Page';
 import { EmptyState, Unloaded } from '../ui/states';
 import { OrgChart } from './OrgChart';
@@ -13,8 +14,7 @@ import { UnitEditor } from './UnitEditor';
 import { UnitTree } from './UnitTree';
 import { useFolds } from './useFolds';
 
-function Units({ structure, create }) {
-    const isDesk = useIsDesk();
+function Units({ structure, asChart, create }) {
     const foldOf = useFolds(structure);
     if (structure.top.length === 0) {
         return (
@@ -27,9 +27,9 @@ function Units({ structure, create }) {
             </EmptyState>
         );
     }
-    if (isDesk) return <OrgChart units={structure.top} foldOf={foldOf} />;
+    if (asChart) return <OrgChart units={structure.top} foldOf={foldOf} />;
     return (
-        <View>
+        <View className="max-w-column">
             <CommunityCard />
             <UnitTree units={structure.top} foldOf={foldOf} />
         </View>
@@ -38,10 +38,19 @@ function Units({ structure, create }) {
 
 export function StructureScreen() {
     const { isAdmin } = useMembership();
+    const isDesk = useIsDesk();
     const live = useStructure();
     const structure = live.data;
     const [creating, setCreating] = useState(false);
+    const [asList, setAsList] = useState(false);
     const create = isAdmin && structure && { label: 'New unit', onPress: () => setCreating(true) };
+    const viewSwitch = isDesk && structure?.top.length > 0 && (
+        <IconButton
+            icon={asList ? 'git-network-outline' : 'list'}
+            label={asList ? 'Show as a chart' : 'Show as a list'}
+            onPress={() => setAsList(!asList)}
+        />
+    );
     return (
         <TopScreen
             section="structure"
@@ -49,9 +58,16 @@ export function StructureScreen() {
             eyebrow="Who leads what"
             headline="Org structure"
             wide
+            actions={viewSwitch}
             create={create}
         >
-            <Page>{structure ? <Units structure={structure} create={create} /> : <Unloaded live={live} />}</Page>
+            <Page>
+                {structure ? (
+                    <Units structure={structure} asChart={isDesk && !asList} create={create} />
+                ) : (
+                    <Unloaded live={live} />
+                )}
+            </Page>
             {create && creating && <UnitEditor structure={structure} onClose={() => setCreating(false)} />}
         </TopScreen>
     );

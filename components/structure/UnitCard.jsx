@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsDesk } from '../../context/useIsDesk';
 import { useMembership } from '../../data/membership';
 import { hrefTo } from '../../data/session';
 import { bylineOf } from '../../functions/domain/directory';
@@ -10,13 +11,16 @@ import { Icon, IconTile } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+// Further down, a phone's indented card has room for the words only.
+const LEVELS_WITH_PORTRAIT = 4;
+
 function FoldButton({ unit, isOpen, onToggle }) {
     return (
         <Touchable
             label={`${plural(unit.children.length, 'sub-unit')} of ${unit.name}`}
             aria-expanded={isOpen}
             onPress={onToggle}
-            className="mr-2 min-h-11 min-w-11 flex-row items-center justify-center gap-0.5 rounded-2xl bg-well px-1.5"
+            className="mr-[8px] min-h-[44px] min-w-[44px] flex-row items-center justify-center gap-0.5 rounded-2xl bg-well px-[6px]"
         >
             <Text variant="smallStrong" tone="soft">
                 {unit.children.length}
@@ -31,16 +35,17 @@ export function UnitCard({ unit, ...fold }) {
     const { directory, me } = useMembership();
     const head = unit.headUserId && directory.person(unit.headUserId);
     const isMine = me.orgUnitId === unit.id;
+    const hasRoom = useIsDesk() || unit.above.length < LEVELS_WITH_PORTRAIT;
     return (
         <View
-            className={`flex-row items-center rounded-[22px] border bg-card ${isMine ? 'border-accent' : 'border-line'}`}
+            className={`flex-row items-center rounded-2xl border bg-card ${isMine ? 'border-accent' : 'border-line'}`}
         >
             <Touchable
                 href={hrefTo(`structure/${unit.id}`)}
-                className="flex-1 flex-row items-center gap-2.5 rounded-[22px] py-2.5 pl-3 pr-1"
+                className="flex-1 flex-row flex-wrap items-center gap-[10px] rounded-2xl py-[10px] pl-[12px] pr-[4px]"
             >
-                {head ? <Avatar person={head} /> : <IconTile name="person-outline" tone="soft" />}
-                <View className="flex-1">
+                {hasRoom && (head ? <Avatar person={head} /> : <IconTile name="person-outline" tone="soft" />)}
+                <View className="shrink grow basis-24">
                     <Text variant="strong" numberOfLines={3}>
                         {unit.name}
                     </Text>
@@ -63,7 +68,7 @@ export function CommunityCard({ className = '' }) {
     const { community, directory } = useMembership();
     const unplaced = directory.active.filter((person) => !person.orgUnitId).length;
     return (
-        <BlueSurface className={`rounded-[22px] px-5 py-3.5 ${className}`}>
+        <BlueSurface className={`rounded-2xl px-5 py-3.5 ${className}`}>
             <Text variant="heading" tone="white" level={2}>
                 {community.name}
             </Text>

@@ -21,7 +21,7 @@ import { UnitLink } from './UnitRow';
 const NOBODY_PLACED = (
     <EmptyState
         icon="person-add-outline"
-        title="Nobody here yet"
+        title="Nobody is placed here"
         text="Admins place each person in one unit. Adding someone here moves them from any other."
     />
 );

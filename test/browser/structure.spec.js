@@ -50,6 +50,9 @@ test('an admin builds the chart at a desk, and a volunteer folds it on a phone',
         [/^Packing/, /^Warehouse/].map((name) => ada.link(name).boundingBox()),
     );
     expect(packing.y).toBe(warehouse.y);
+    await ada.checkAccess();
+    await ada.press('Show as a list');
+    await expect.poll(async () => (await ada.link(/^Warehouse/).boundingBox()).y).toBeGreaterThan(warehouse.y);
 });
 
 test('moving a unit under its own child is refused, and deleting it moves its children up', async ({
