@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { Text } from './Text';
+import { Text, View } from 'react-native';
 
 export const withBadge = (label, count) => (count ? `${label}, ${count} new` : label);
 
@@ -8,7 +7,7 @@ export function Badge({ count, className = '' }) {
     if (!count) return null;
     return (
         <View className={`min-h-5 min-w-5 items-center justify-center rounded-full bg-fill-red px-1.5 ${className}`}>
-            <Text variant="nameTag" tone="white">
+            <Text allowFontScaling={false} className="font-grotesk-bold text-[12px] text-white">
                 {count > 99 ? '99+' : count}
             </Text>
         </View>

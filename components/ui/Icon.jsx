@@ -8,7 +8,7 @@ export function Icon({ name, tone = 'ink', size = 20 }) {
 }
 
 export function IconTile({ name, tone = 'accent', large = false }) {
-    const shape = large ? 'h-16 w-16 rounded-[22px]' : 'h-10 w-10 rounded-[14px]';
+    const shape = large ? 'h-[64px] w-[64px] rounded-[22px]' : 'h-[40px] w-[40px] rounded-[14px]';
     return (
         <View className={`items-center justify-center ${shape} ${TONES[tone].tint}`}>
             <Icon name={name} tone={tone} size={large ? 30 : 20} />

@@ -5,7 +5,7 @@ import { Touchable } from './Touchable';
 /** One choice among two to four `options` of `{ value, label }`, side by side. */
 export function Segments({ label, options, value, onChange, disabled = false }) {
     return (
-        <View role="radiogroup" aria-label={label} className="flex-row rounded-[18px] bg-well p-0.5">
+        <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-[18px] bg-well p-0.5">
             {options.map((option) => {
                 const selected = option.value === value;
                 return (
@@ -15,7 +15,7 @@ export function Segments({ label, options, value, onChange, disabled = false }) 
                         aria-checked={selected}
                         disabled={disabled}
                         onPress={() => onChange(option.value)}
-                        className={`min-h-11 flex-1 items-center justify-center rounded-2xl px-2 ${selected ? 'bg-fill-blue' : ''}`}
+                        className={`min-h-11 shrink grow basis-[4.5rem] items-center justify-center rounded-2xl px-2 ${selected ? 'bg-fill-blue' : ''}`}
                     >
                         <Text
                             variant="smallStrong"

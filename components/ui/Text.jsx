@@ -3,8 +3,8 @@ import { TONES } from './tones';
 
 // Sizes are in rem, so that they follow a browser's text size as they follow a phone's.
 const VARIANTS = {
-    display: 'font-grotesk-bold text-[2.125rem] leading-[2.5rem] tracking-[-1.5px] uppercase',
-    title: 'font-grotesk-bold text-[1.75rem] leading-[2.125rem] tracking-[-0.5px]',
+    display: 'font-grotesk-bold text-[34px] leading-[40px] tracking-[-1.5px] uppercase',
+    title: 'font-grotesk-bold text-[28px] leading-[34px] tracking-[-0.5px] web:text-[calc(0.5rem+20px)] web:leading-tight',
     figure: 'font-grotesk-bold text-[1.5rem] leading-[1.75rem] tracking-[-0.5px]',
     heading: 'font-grotesk-bold text-[1.125rem] leading-[1.5rem]',
     strong: 'font-grotesk-bold text-[0.9375rem] leading-[1.3125rem]',
@@ -17,8 +17,18 @@ const VARIANTS = {
     nameTag: 'font-grotesk-bold text-[0.75rem] leading-[1rem]',
 };
 
+// These are large already, and at twice the size a word would not fit a phone's width.
+const MOST_GROWTH = { display: 1, title: 1.3 };
+
 /** All text. `level` makes it a heading. */
 export function Text({ variant = 'body', tone = 'ink', level, className = '', ...props }) {
     const heading = level && { role: 'heading', 'aria-level': level };
-    return <NativeText className={`${VARIANTS[variant]} ${TONES[tone].text} ${className}`} {...heading} {...props} />;
+    return (
+        <NativeText
+            className={`${VARIANTS[variant]} ${TONES[tone].text} ${className}`}
+            maxFontSizeMultiplier={MOST_GROWTH[variant]}
+            {...heading}
+            {...props}
+        />
+    );
 }

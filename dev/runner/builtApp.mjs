@@ -49,7 +49,7 @@ export async function buildApp() {
 }
 
 export async function serveBuiltApp({ ports, atExit }) {
-    const server = createServer(sirv(BUILT_APP, { single: true, etag: true })).listen(ports.app, LOOPBACK);
+    const server = createServer(sirv(BUILT_APP, { single: true, etag: true, dev: true })).listen(ports.app, LOOPBACK);
     atExit(() => server.close());
     await once(server, 'listening');
 }
