@@ -12,7 +12,8 @@ export function AssigneesField({ value, onChange, error, groupId }) {
     const chosen = value.map(directory.person).filter((person) => person.status === 'active');
     const isEmpty = chosen.length === 0;
     const summary = isEmpty ? 'Choose people' : namesOf(chosen, me);
-    const rank = (person) => (value.includes(person.id) ? 0 : person.groupIds.includes(groupId) ? 1 : 2);
+    const chosenIds = new Set(value);
+    const rank = (person) => (chosenIds.has(person.id) ? 0 : person.groupIds.includes(groupId) ? 1 : 2);
     return (
         <Field label="Assignees" error={error}>
             <PickerBox
