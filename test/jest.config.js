@@ -35,8 +35,12 @@ const projectFor = (platform) => ({
         ],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, '/plugin/', '/babel-preset/'],
-    // A phone's Firestore talks through React Native's networking, which is native code; this build uses Node's.
-    moduleNameMapper: { '^@firebase/firestore$': require.resolve('@firebase/firestore') },
+    moduleNameMapper: {
+        // A phone's Firestore talks through React Native's networking, which is native code; this build uses Node's.
+        '^@firebase/firestore$': require.resolve('@firebase/firestore'),
+        // Metro follows these packages' `react-native` field; the worklets of their `main` builds do not run.
+        '^(@gorhom/bottom-sheet|@likashefqet/react-native-image-zoom)$': '$1/src',
+    },
 });
 
 const faults = { ...projectFor('ios'), displayName: 'faults', testMatch: ['<rootDir>/test/faults/*.test.js'] };

@@ -52,6 +52,7 @@ export function PostList({ live, ...rest }) {
                 viewabilityConfig={SEEN_ON_A_WALL}
                 maintainVisibleContentPosition={{ data: isReading, size: true }}
                 onScroll={followScroll}
+                onFirstVisibleItemChanged={({ item }) => live.follow(item)}
                 onEndReachedThreshold={2}
                 {...rest}
             />

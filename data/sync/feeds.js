@@ -3,6 +3,7 @@ import { openSavedCopies } from './savedCopies';
 
 // A listener outlives its screen briefly, so that going back reads nothing again.
 const LINGER = 30_000;
+const LINGER_UNKEPT = 2_000;
 
 /** `data` is undefined until there is some. `problem` is 'offline', 'denied' or 'failed'. */
 export const WAITING = { data: undefined, problem: null, confirmed: false };
@@ -53,7 +54,7 @@ class Feed {
     }
 
     #closeWhenIdle() {
-        this.#idleTimer = setTimeout(() => this.close(), LINGER);
+        this.#idleTimer = setTimeout(() => this.close(), this.source.keep === false ? LINGER_UNKEPT : LINGER);
     }
 
     async #open() {

@@ -3,7 +3,7 @@ import { feedFor } from './feeds';
 import { arrange } from './source';
 import { useLiveEach } from './useLive';
 
-const FIRST_PAGE = [];
+const FIRST_PAGE = { bounds: [], shown: [], reading: null };
 
 /** Pages that have been read are ranges between instants, so a new row never pushes an old one into a gap. */
 function pageSources({ limit, keepAs, ...source }, bounds) {
@@ -22,26 +22,46 @@ function pageSources({ limit, keepAs, ...source }, bounds) {
     return [kept, ...middle, { ...page(bounds.at(-1)), limit }];
 }
 
+/** Firestore checks each document that arrives against every open listener, so far-off pages let go of theirs. */
+const isAwake = (index, { bounds, reading }) =>
+    reading === null || index === 0 || index >= bounds.length - 1 || Math.abs(index - reading) <= 1;
+
 /**
- * A long collection, `limit` rows at a time, all of them live. The source is ordered by an instant first. Returns what
- * `useLive` does, with `hasMore` and `loadMore`.
+ * A long collection, `limit` rows at a time. The source is ordered by an instant first. Returns what `useLive` does,
+ * with `hasMore` and `loadMore`. All rows are live, unless the list reports the row that is being read to `follow`:
+ * then those far from it rest as they were, until the reader comes back.
  */
 export function usePages(source) {
     const key = JSON.stringify(source);
-    const [paging, setPaging] = useState({ key, bounds: FIRST_PAGE });
-    const bounds = paging.key === key ? paging.bounds : FIRST_PAGE;
-    const pages = useLiveEach(source ? pageSources(source, bounds) : [null]);
+    const [kept, setPaging] = useState(FIRST_PAGE);
+    const paging = kept.key === key ? kept : FIRST_PAGE;
+    const pageList = source ? pageSources(source, paging.bounds) : [null];
+    const pages = useLiveEach(pageList.map((page, index) => isAwake(index, paging) && page));
+    const shown = pages.map((page, index) => page.data ?? paging.shown[index] ?? []);
     const [first] = pages;
     const last = pages.at(-1);
     const hasMore = last.data === undefined ? !last.problem : (last.isFull ?? last.data.length >= source.limit);
 
-    function loadMore() {
-        if (!hasMore || !last.confirmed || !last.data?.length) return;
-        const next = [...bounds, last.data.at(-1)[source.orderBy[0][0]]];
-        feedFor(pageSources(source, next).at(-2)).prime(last.data.filter((row) => !row.sending));
-        setPaging({ key, bounds: next });
+    function turnTo(changes) {
+        const next = { ...paging, ...changes };
+        // A page that starts to listen begins with the rows that it shows now.
+        for (const [index, page] of pageSources(source, next.bounds).slice(0, -1).entries()) {
+            const starts = index === paging.bounds.length || (isAwake(index, next) && !isAwake(index, paging));
+            if (starts) feedFor(page).prime(shown[index].filter((row) => !row.sending));
+        }
+        setPaging((now) => ({ ...(now.key === key ? now : FIRST_PAGE), ...changes, key, shown }));
     }
 
-    const rows = pages.flatMap((page) => page.data ?? []);
-    return { ...first, data: pages.length === 1 ? first.data : first.data && arrange(source, rows), hasMore, loadMore };
+    function loadMore() {
+        if (!hasMore || !last.confirmed || !last.data?.length) return;
+        turnTo({ bounds: [...paging.bounds, last.data.at(-1)[source.orderBy[0][0]]] });
+    }
+
+    function follow({ id }) {
+        const reading = shown.findIndex((rows) => rows.some((row) => row.id === id));
+        if (reading !== -1 && reading !== paging.reading) turnTo({ reading });
+    }
+
+    const data = pages.length === 1 ? first.data : first.data && arrange(source, shown.flat());
+    return { ...first, data, hasMore, loadMore, follow };
 }

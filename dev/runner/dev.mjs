@@ -19,7 +19,12 @@ function lanAddress() {
 
 async function startExpo({ ports, address, lan, atExit }) {
     const args = ['start', '--port', String(ports.app), lan ? '--lan' : '--localhost'];
-    const env = { REACT_NATIVE_PACKAGER_HOSTNAME: address, NODE_OPTIONS: '--dns-result-order=ipv4first' };
+    // One bundle, or each section would wait for Metro the first time that it is opened.
+    const env = {
+        EXPO_NO_METRO_LAZY: '1',
+        REACT_NATIVE_PACKAGER_HOSTNAME: address,
+        NODE_OPTIONS: '--dns-result-order=ipv4first',
+    };
     const child = expo(prepareDevProject(), args, { ...IN_BACKGROUND, env });
     atExit(() => stopChild(child));
     await untilItSays(child, 'Waiting on', path.join(LOCAL_FOLDER, String(ports.app), 'expo.log'));

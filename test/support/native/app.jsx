@@ -1,6 +1,8 @@
 import { readdirSync } from 'node:fs';
+import notifee from '@notifee/react-native';
 import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
+import { loadDeferred } from '../../../components/ui/deferred';
 import { startSession } from '../../../data/account';
 import { connect } from '../../../data/connection';
 import { useSession } from '../../../data/session';
@@ -22,6 +24,10 @@ const errors = [];
 configure({ asyncUtilTimeout: 60_000 });
 
 beforeAll(async () => {
+    // A cold compile blocks for longer than Firestore waits for its first answer, so it comes first.
+    routes.keys().forEach(routes);
+    await loadDeferred();
+    notifee.getInitialNotification.mockResolvedValue(null);
     connect(localServices());
     await startSession();
     // Snapshots from a real server arrive when they will, so React's advice to wrap them in act() cannot be followed.
