@@ -29,7 +29,7 @@ export function Timeline({ threadId, rows, hasMore, loadMore }) {
     const [isPlaced, setPlaced] = useState(false);
     const [near, setNear] = useState({ start: false, end: true });
     const firstNewId = rows.find((row) => row.newCount > 0)?.id;
-    const sendingId = rows.at(-1).message.sending && rows.at(-1).id;
+    const sendingId = rows.at(-1)?.message.sending && rows.at(-1).id;
 
     useEffect(() => {
         if (!isPlaced) return undefined;

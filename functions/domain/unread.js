@@ -11,9 +11,9 @@ export const stampOf = ({ createdAt, sequence, authorId }) => `${createdAt} ${se
 export const readUpTo = (member, threadId, marker) =>
     Math.max(marker?.readAt ?? 0, member.groupAddedAt[threadId] ?? member.joinedAt);
 
-export function unreadIn(thread, member, marker) {
-    const readAt = readUpTo(member, thread.id, marker);
-    return thread.recent
+export function unreadIn({ id, recent = [] }, member, marker) {
+    const readAt = readUpTo(member, id, marker);
+    return recent
         .map((stamp) => stamp.split(' '))
         .filter(([createdAt, , authorId]) => Number(createdAt) > readAt && authorId !== member.id).length;
 }
