@@ -3,7 +3,7 @@ import { Image } from 'react-native';
 import { fitWithin, MEGABYTE } from '../functions/domain/photos';
 import { sizeOf } from './deviceFiles';
 
-// At this quality even 2,048 px of pure noise takes a third of the 10 MB allowed.
+// At this quality even 2,048 px of pure noise takes under a third of the 10 MB allowed.
 const JPEG = { format: SaveFormat.JPEG, compress: 0.8 };
 const PNG = { format: SaveFormat.PNG };
 const MAX_PNG_BYTES = MEGABYTE;

@@ -16,13 +16,17 @@ export function PhotoMosaic({ photos }) {
     const [openIndex, setOpenIndex] = useState(null);
     if (photos.length === 0) return null;
     if (!hasMediaStore()) return <NoPhotos />;
+
+    const rows = mosaicRows(photos.length);
+    // Many rows are all as low as the lowest, so that the mosaic fits a screen.
+    const shapeOfRow = (row) => ROW_SHAPES[rows.length > 2 ? 3 : row.length];
     return (
         <View className="w-full gap-1">
-            {mosaicRows(photos.length).map((row) => (
+            {rows.map((row) => (
                 <View
                     key={row[0]}
                     className="w-full flex-row gap-1"
-                    style={{ aspectRatio: photos.length === 1 ? shapeOf(photos[0]) : ROW_SHAPES[row.length] }}
+                    style={{ aspectRatio: photos.length === 1 ? shapeOf(photos[0]) : shapeOfRow(row) }}
                 >
                     {row.map((index) => (
                         <PhotoTile

@@ -117,7 +117,9 @@ test('uploads outlive their screen; slow ones are marked failed, and two tabs se
     const wen = await atDesk(world.wen, album.href);
     const uploads = `${originOf('media')}/`;
     const stalled = [];
+    await wen.page.waitForFunction(() => navigator.serviceWorker.controller);
     await wen.page.clock.install();
+    await wen.page.reload();
     await wen.page.route(uploads, (route) => void stalled.push(route), { times: 2 });
     await addPhotos(wen, 2);
     await wen.link('Home').click();
@@ -139,7 +141,7 @@ test('uploads outlive their screen; slow ones are marked failed, and two tabs se
 });
 
 test('kept photos leave the device when they are discarded, and at sign-out', async ({ world, onPhone }) => {
-    const omar = await onPhone(world.omar, world.href('posts/new'));
+    const omar = await onPhone(world.omar, world.href('posts/new'), { serviceWorkers: 'block' });
     await failUploads(omar);
     await omar.field('Your post').fill('Six bags so far');
     await addPhotos(omar, 11);

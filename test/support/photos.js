@@ -39,7 +39,10 @@ export const storedUrl = (storageKey) => `${originOf('media')}/${storageKey}`;
 export const expectRemoved = (storageKey) =>
     expect.poll(async () => (await fetch(storedUrl(storageKey))).status).toBe(404);
 
-/** Has the file server turn down the visitor's uploads, until the returned function is called. */
+/**
+ * Has the file server turn down the visitor's uploads, until the returned function is called. Routes are lost when a
+ * service worker takes over an open page, so it has to be blocked or in control already.
+ */
 export async function failUploads(visitor) {
     const uploads = `${originOf('media')}/`;
     await visitor.page.route(uploads, (route) => {
