@@ -8,6 +8,17 @@ const postsOf = (visitor) => visitor.role('article');
 const postOf = (visitor, hasText) => postsOf(visitor).filter({ hasText });
 const openMenu = (visitor, text) => postOf(visitor, text).getByRole('button', { name: 'Post options' }).click();
 
+async function scrollDownTo(post) {
+    const { mouse } = post.page();
+    await mouse.move(200, 400);
+    while ((await post.count()) === 0) {
+        await mouse.wheel(0, 700);
+        await post
+            .page()
+            .evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestIdleCallback(drawn))));
+    }
+}
+
 async function comment(visitor, text) {
     await visitor.field('Add a comment').fill(text);
     await visitor.press('Send');
@@ -124,11 +135,8 @@ test('the wall pages, keeps the reader’s place, and counts what was on screen 
     expect(await world.read('reach/post_old6')).toBeNull();
 
     const note = postOf(vera, 'Note 24.');
-    await vera.page.mouse.move(200, 400);
-    await expect(async () => {
-        await vera.page.mouse.wheel(0, 400);
-        await expect(note).toBeInViewport({ timeout: 200 });
-    }).toPass({ intervals: [0] });
+    await scrollDownTo(note);
+    await world.write('posts/old24', { commentCount: 2 });
     await note.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await expect.poll(() => world.read('reach/post_old24')).not.toBeNull();
     const top = async () => (await note.boundingBox()).y;
@@ -137,7 +145,7 @@ test('the wall pages, keeps the reader’s place, and counts what was on screen 
     await publish('fresh', 'Just in');
     await expect(vera.button('1 new post')).toBeVisible();
     await expect.poll(top).toBeCloseTo(place, -1);
-    await note.getByRole('link', { name: 'Comment' }).click();
+    await note.getByRole('link', { name: '2 comments' }).click();
     await vera.press('Back');
     await expect.poll(top).toBeCloseTo(place, -1);
 
