@@ -182,10 +182,12 @@ test('a profile photo shows to others, and the one that it replaces leaves the s
     await expectRemoved(first);
     await expect.poll(photoKey).not.toBe(first);
     const second = await photoKey();
-    await expect(ada.role('main').locator('img')).toHaveAttribute('src', storedUrl(second));
+    // The old picture stays in the page until the new one has loaded.
+    const pictures = ada.role('main').locator('img');
+    await expect.poll(() => pictures.evaluateAll((all) => all.map(({ src }) => src))).toEqual([storedUrl(second)]);
     await expectLoaded(ada.role('main'));
     await wen.press('Remove photo');
-    await expect(ada.role('main').locator('img')).toHaveCount(0);
+    await expect(pictures).toHaveCount(0);
     await expectRemoved(second);
 });
 
