@@ -174,7 +174,7 @@ service cloud.firestore {
             }
 
             match /invites/{inviteId} {
-                allow read: if isOrganizer() || owns(resource.data.createdBy);
+                allow read: if isOrganizer() || (owns(resource.data.createdBy) && resource.data.acceptedAt == null);
             }
 
             match /joinCodes/{codeId} {
@@ -369,8 +369,9 @@ service cloud.firestore {
                 }
             }
 
+            // Nobody learns who reported them.
             match /reports/{reportId} {
-                allow read: if isOrganizer();
+                allow read: if isOrganizer() && resource.data.authorId != request.auth.uid;
             }
 
             // Albums

@@ -9,9 +9,14 @@ const PAGE_SIZE = 20;
 
 /** For organizers: what waits for a decision. Each row is the newest report of one thing, with `all` of its reports. */
 export function useReports() {
-    const { isOrganizer } = useMembership();
+    const { isOrganizer, me } = useMembership();
     const pages = usePages(
-        isOrganizer && { path: inCommunity('reports'), orderBy: [['createdAt', 'desc']], limit: PAGE_SIZE },
+        isOrganizer && {
+            path: inCommunity('reports'),
+            where: [['authorId', '!=', me.id]],
+            orderBy: [['createdAt', 'desc']],
+            limit: PAGE_SIZE,
+        },
     );
     const byThing = pages.data && Object.values(groupBy(pages.data, (report) => report.path));
     return { ...pages, data: byThing?.map((all) => ({ ...all[0], all })) };

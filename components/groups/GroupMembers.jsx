@@ -1,13 +1,13 @@
 import { changeGroupMembers } from '../../data/groups';
 import { useMembership } from '../../data/membership';
-import { manages } from '../../functions/domain/permissions';
+import { managesGroup } from '../../functions/domain/groups';
 import { ChangePeopleButton } from '../members/ChangePeopleButton';
 import { PersonRow } from '../members/PersonRow';
 import { List } from '../ui/List';
 import { EmptyState } from '../ui/states';
 
 export function GroupMembers({ group, header }) {
-    const { me } = useMembership();
+    const { community, me } = useMembership();
     const save = (changes) => changeGroupMembers(group.id, changes);
     return (
         <List
@@ -15,7 +15,7 @@ export function GroupMembers({ group, header }) {
             header={
                 <>
                     {header}
-                    {manages(me, group) && (
+                    {managesGroup(community, me, group) && (
                         <ChangePeopleButton name={group.name} members={group.members} onSave={save} />
                     )}
                 </>

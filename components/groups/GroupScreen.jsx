@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { useConfirm } from '../../context/DialogContext';
 import { deleteGroup } from '../../data/groups';
 import { useMembership } from '../../data/membership';
-import { manages } from '../../functions/domain/permissions';
+import { managesGroup } from '../../functions/domain/groups';
 import { plural } from '../../functions/domain/words';
 import { GroupAlbums } from '../albums/GroupAlbums';
 import { GroupChatButton } from '../chat/GroupChatButton';
 import { Wall } from '../posts/Wall';
-import { DetailScreen, goBack, UnloadedScreen } from '../shell/DetailScreen';
+import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { useExit } from '../shell/useExit';
 import { GroupTasks } from '../tasks/GroupTasks';
 import { Chips } from '../ui/Chips';
 import { deferred } from '../ui/deferred';
@@ -36,6 +37,7 @@ const AS_ORGANIZER =
 const AS_OUTSIDER = 'You are not in this group. An organizer can add you.';
 
 function GroupMenu({ group }) {
+    const exit = useExit();
     const confirm = useConfirm();
     const [editing, setEditing] = useState(false);
 
@@ -44,7 +46,7 @@ function GroupMenu({ group }) {
             'Its members stay in the community, but lose its wall and chat, and their places at events that invited only this group.';
         if (!(await confirm({ title: `Delete ${group.name}?`, consequence, action: 'Delete group' }))) return;
         await deleteGroup(group.id);
-        goBack('groups');
+        exit.back('groups');
     }
 
     const items = [
@@ -60,7 +62,7 @@ function GroupMenu({ group }) {
 }
 
 export function GroupScreen({ groupId, tab }) {
-    const { groups, me, isOrganizer } = useMembership();
+    const { community, groups, me, isOrganizer } = useMembership();
     const group = groups.find(groupId);
     if (!group) return <UnloadedScreen live={{ data: null }} thing="group" parent="groups" />;
 
@@ -97,7 +99,7 @@ export function GroupScreen({ groupId, tab }) {
             actions={
                 <>
                     {isMine && <GroupChatButton group={group} />}
-                    {manages(me, group) && <GroupMenu group={group} />}
+                    {managesGroup(community, me, group) && <GroupMenu group={group} />}
                 </>
             }
         >

@@ -4,14 +4,13 @@ import { useMembership } from '../../data/membership';
 import { dismissReport, upholdReport } from '../../data/reports';
 import { hrefTo } from '../../data/session';
 import { bylineOf } from '../../functions/domain/directory';
-import { dismissalObjection, REPORT_REASONS, thingAt } from '../../functions/domain/reports';
+import { REPORT_REASONS, thingAt } from '../../functions/domain/reports';
 import { plural } from '../../functions/domain/words';
 import { formatAgo } from '../../utils/dates';
 import { MessageButton } from '../chat/MessageButton';
 import { Button, TextButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
-import { Notice } from '../ui/Notice';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { toast } from '../ui/toast';
@@ -35,10 +34,8 @@ function Complaint({ report, now }) {
 }
 
 export function ReportCard({ report, now }) {
-    const { me } = useMembership();
     const confirm = useConfirm();
     const thing = thingAt(report.path);
-    const objection = dismissalObjection(me, report);
     const page = report.path.split('/', 2).join('/');
 
     async function takeDown() {
@@ -68,11 +65,8 @@ export function ReportCard({ report, now }) {
             {report.all.map((each) => (
                 <Complaint key={each.id} report={each} now={now} />
             ))}
-            {objection && <Notice tone="soft" text={objection} />}
             <View className="flex-row flex-wrap gap-2">
-                {!objection && (
-                    <Button title="Dismiss" look="outline" needsNetwork className="grow" onPress={dismiss} />
-                )}
+                <Button title="Dismiss" look="outline" needsNetwork className="grow" onPress={dismiss} />
                 <Button title="Take down" tone="bad" needsNetwork className="grow" onPress={takeDown} />
             </View>
         </Card>

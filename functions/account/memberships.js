@@ -2,7 +2,7 @@ import { collectionOf, communityRef, db, readAll, readEach } from '../core/store
 import { FORMER_MEMBER } from '../domain/directory.js';
 import { isAdmin } from '../domain/permissions.js';
 import { dismiss, profileCopy } from '../members/admission.js';
-import { headcountRef, memberRef, saveMembers } from '../members/membership.js';
+import { headcountRef, memberRef, readAdminIds, saveMembers } from '../members/membership.js';
 import { erase } from './erase.js';
 import { noteFiles } from './leftFiles.js';
 
@@ -14,7 +14,7 @@ export async function readSoleCharges(memberships) {
     for (const { communityId } of memberships.filter(isAdmin)) {
         const [[community, headcount], admins] = await Promise.all([
             readEach([communityRef(communityId), headcountRef(communityId)]),
-            readAll(collectionOf(communityId, 'members').where('role', '==', 'admin').limit(2)),
+            readAdminIds(communityId),
         ]);
         if (!community || admins.length > 1) continue;
         charges[headcount.active > 1 ? 'toHandOver' : 'toClose'].push({ id: communityId, name: community.name });

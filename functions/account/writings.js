@@ -5,7 +5,7 @@ import { summarize } from '../chat/summary.js';
 import { runEach } from '../core/runEach.js';
 import { collectionOf, db, read, readAll, recordOf } from '../core/store.js';
 import { packSeats, seatsOf } from '../domain/seats.js';
-import { reseatEvent } from '../events/places.js';
+import { saveSeats } from '../events/places.js';
 import { eventRef } from '../events/refs.js';
 import { memberRef } from '../members/membership.js';
 import { removePost } from '../posts/removePost.js';
@@ -39,7 +39,7 @@ async function eraseAnswers(leaver) {
             transaction.delete(rsvp.ref);
             if (!event) return;
             const seats = packSeats(seatsOf(event).filter((seat) => seat.number !== number));
-            transaction.update(ref, await reseatEvent(transaction, { communityId, event: { ...event, seats }, now }));
+            await saveSeats(transaction, { communityId, event: { ...event, seats }, now });
         }),
     );
 }

@@ -1,10 +1,11 @@
 import { runEach } from '../core/runEach.js';
 import { db, read, readAll } from '../core/store.js';
 import { approverIdsOf } from '../domain/approvalChains.js';
+import { readAdminIds } from '../members/membership.js';
 import { notify } from '../notifications/notify.js';
 import { brokenChainNotice } from './notices.js';
 import { chainsOf, requestsOf } from './refs.js';
-import { readAdminIds, saveRequest } from './saveRequest.js';
+import { saveRequest } from './saveRequest.js';
 
 async function flagChains(communityId, userId) {
     const chains = (await readAll(chainsOf(communityId))).filter((chain) => approverIdsOf(chain).includes(userId));

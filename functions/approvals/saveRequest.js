@@ -1,16 +1,10 @@
-import { collectionOf, readAll } from '../core/store.js';
 import { approverIdsOf } from '../domain/approvalChains.js';
 import { openSteps, routed } from '../domain/approvals.js';
 import { asDate } from '../domain/time.js';
-import { readActiveMembers } from '../members/membership.js';
+import { readActiveMembers, readAdminIds } from '../members/membership.js';
 import { announce } from '../notifications/announce.js';
 import { turnNotice, vacancyNotice } from './notices.js';
 import { requestsOf } from './refs.js';
-
-export async function readAdminIds(communityId) {
-    const admins = await readAll(collectionOf(communityId, 'members').where('role', '==', 'admin').select());
-    return admins.map((admin) => admin.id);
-}
 
 const toStored = ({ id, ...request }) => ({
     ...request,

@@ -89,7 +89,7 @@ export function fieldsOf(plan) {
         invitedGroupIds: audience.groupIds,
         invitedUserIds: audience.userIds,
     };
-    return { ...asPlanned, ...timesOf(plan), ...invited };
+    return { ...asPlanned, ...timesOf(plan), ...invited, ruleDate: plan.repeat && start.date };
 }
 
 /** The plan that gives this event, as the first of `dateCount` if it repeats. */
@@ -108,6 +108,6 @@ export function planOf(event, dateCount = 1) {
         end: wallClockOf(allDay ? event.endsAt - 1 : event.endsAt, zone),
         replyBy: event.rsvpDeadline && wallClockOf(event.rsvpDeadline, zone),
         audience: ITEM_TYPES.event.audienceOf(event),
-        repeat: event.repeat && { ...event.repeat, count: dateCount, until: null },
+        repeat: event.repeat && { ...event.repeat, count: event.repeat.count && dateCount },
     };
 }

@@ -1,20 +1,47 @@
-import { zip } from 'es-toolkit/array';
+import { difference, minBy, union } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { fieldsOf, movedTo, planOf } from './eventPlan.js';
 import { datesOf } from './recurrence.js';
+import { daysBetween } from './wallClock.js';
 import { fold } from './words.js';
 
-const TIMING = ['start', 'end', 'allDay', 'timeZone', 'replyBy'];
+const TIMING = ['start', 'end', 'allDay', 'timeZone'];
 
 const dateOf = (event) => planOf(event).start.date;
 
-/** Events stay on their date where the series still has it; the others take the remaining dates in order. */
-function pairWithDates(events, dates) {
-    const eventOn = new Map(events.map((event) => [dateOf(event), event]));
-    const staying = dates.filter((date) => eventOn.has(date)).map((date) => [eventOn.get(date), date]);
-    const moving = events.filter((event) => !staying.some(([stays]) => stays === event));
-    const openDates = dates.filter((date) => !eventOn.has(date));
-    return [...zip(moving, openDates), ...staying];
+/** The date that its series gave an event, which stays when that one date is moved. */
+const slotOf = (event) => event.ruleDate ?? dateOf(event);
+
+const firstOpen = (event, slots) => slots[0];
+
+function nearestInTheWeek(event, slots) {
+    const distance = (slot) => Math.abs(daysBetween(slotOf(event), slot));
+    return minBy(
+        slots.filter((slot) => distance(slot) < 7),
+        distance,
+    );
+}
+
+/** `[event, slot]` pairs, with either missing. An event keeps its slot if the series still has it, or `moves`. */
+function pairWithSlots(events, slots, moves) {
+    let open = difference(slots, events.map(slotOf));
+    const pairs = events.map((event) => {
+        const slot = slots.includes(slotOf(event)) ? slotOf(event) : moves(event, open);
+        open = difference(open, [slot]);
+        return [event, slot];
+    });
+    return [...pairs, ...open.map((slot) => [null, slot])];
+}
+
+/** A date's own audience, with those added and without those removed between `from` and `to`. */
+function followAudience(own, from, to) {
+    const follow = (list) =>
+        union(difference(own[list], difference(from[list], to[list])), difference(to[list], from[list]));
+    return {
+        everyone: from.everyone === to.everyone ? own.everyone : to.everyone,
+        groupIds: follow('groupIds'),
+        userIds: follow('userIds'),
+    };
 }
 
 /**
@@ -24,26 +51,33 @@ function pairWithDates(events, dates) {
  */
 export function revise(events, plan, scope) {
     const [first] = events;
-    if (first.seriesId && scope === 'date')
-        return [{ before: first, after: { ...first, ...fieldsOf(plan), repeat: first.repeat } }];
+    if (first.seriesId && scope === 'date') {
+        return [
+            { before: first, after: { ...first, ...fieldsOf(plan), repeat: first.repeat, ruleDate: first.ruleDate } },
+        ];
+    }
 
     const original = planOf(first, events.length);
     const edited = Object.keys(plan).filter((field) => !isEqual(plan[field], original[field]));
     // Times make sense only together.
-    const carried = edited.some((field) => TIMING.includes(field) && field !== 'replyBy')
-        ? [...edited, ...TIMING]
-        : edited;
-    const keepsDates = plan.start.date === original.start.date && !edited.includes('repeat');
-    const pairs = keepsDates
-        ? events.map((event) => [event, dateOf(event)])
-        : pairWithDates(events, datesOf(plan.start.date, plan.repeat));
+    const carried = edited.some((field) => TIMING.includes(field)) ? [...edited, ...TIMING, 'replyBy'] : edited;
 
-    return pairs.map(([before, date]) => {
-        if (!date) return { before, after: { ...before, status: 'cancelled', repeat: null } };
-        const wanted = movedTo(plan, date);
-        if (!before) return { before: null, after: fieldsOf(wanted) };
+    const hasMoved = plan.start.date !== original.start.date;
+    const keepsSlots = !hasMoved && !edited.includes('repeat');
+    const slots = keepsSlots ? events.map(slotOf) : datesOf(hasMoved ? plan.start.date : slotOf(first), plan.repeat);
+
+    return pairWithSlots(events, slots, hasMoved ? firstOpen : nearestInTheWeek).map(([before, slot]) => {
+        if (!slot) return { before, after: { ...before, status: 'cancelled', repeat: null, ruleDate: null } };
+        if (!before) return { before, after: fieldsOf(movedTo(plan, slot)) };
+
+        const date = slot === slotOf(before) && !(hasMoved && before === first) ? dateOf(before) : slot;
+        const own = movedTo(planOf(before), date);
+        const wanted = {
+            ...movedTo(plan, date),
+            audience: followAudience(own.audience, original.audience, plan.audience),
+        };
         const changes = Object.fromEntries(carried.map((field) => [field, wanted[field]]));
-        return { before, after: { ...before, ...fieldsOf({ ...movedTo(planOf(before), date), ...changes }) } };
+        return { before, after: { ...before, ...fieldsOf({ ...own, ...changes }), ruleDate: plan.repeat && slot } };
     });
 }
 
@@ -53,5 +87,9 @@ export const isCalledOff = ({ before, after }) => before.status === 'scheduled' 
 
 const spelling = (location) => fold(location).replace(/[\s.,'-]/g, '');
 
-/** Mending a location's case, accents or punctuation is no move. Any other change may be, so it counts as one. */
-export const isRelocated = ({ before, after }) => spelling(before.location) !== spelling(after.location);
+/**
+ * Mending a location's case, accents or punctuation is no move. One letter may be (Mill Road, Hill Road), so any other
+ * change counts unless the organizer calls it a correction.
+ */
+export const isRelocated = ({ before, after, isCorrection }) =>
+    !isCorrection && spelling(before.location) !== spelling(after.location);

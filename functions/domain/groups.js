@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { requiredText, text } from './fields.js';
 import { LIMITS } from './limits.js';
+import { isOrganizer, permissionObjection } from './permissions.js';
 import { fold } from './words.js';
 
 export const groupSchema = v.object({
@@ -24,3 +25,7 @@ export function openGroups(records, directory) {
         among: (groupIds) => groupIds.map((groupId) => byId.get(groupId)).filter(Boolean),
     };
 }
+
+/** Whoever manages a group can join it and read its chat, so its creator does only while they may create groups. */
+export const managesGroup = (community, member, group) =>
+    isOrganizer(member) || (group.createdBy === member.id && !permissionObjection(community, member, 'createGroups'));

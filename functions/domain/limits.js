@@ -13,6 +13,8 @@ export const LIMITS = {
     targetGroups: 100,
     invitedPeople: 1000,
     seriesDates: 104,
+    // With their index entries, more would not fit in the one commit that saves a series.
+    namesPerSeries: 8000,
     guests: 20,
     photos: 10,
     members: 10000,

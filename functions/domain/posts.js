@@ -47,6 +47,9 @@ export const addressingOf = (chosen, authorId) => ({
 
 export const isAmongReaders = (member, item) => item.readers.some((key) => member.keys.includes(key));
 
+/** All that an author typed into a post. */
+export const wordsOf = ({ body, poll }) => [body, poll?.question, ...(poll?.options ?? [])].filter(Boolean).join('\n');
+
 const withoutMarkdown = (body) =>
     body
         .replace(/\[([^[\]]*)\]\([^()\s]*\)/g, '$1')

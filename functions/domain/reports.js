@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { text } from './fields.js';
 import { LIMITS } from './limits.js';
-import { isAdmin } from './permissions.js';
 
 export const REPORT_REASONS = {
     abuse: 'Unkind or abusive',
@@ -28,9 +27,3 @@ export const reportSchema = v.object({
     reason: v.picklist(Object.keys(REPORT_REASONS), 'Choose what is wrong with it.'),
     note: text(LIMITS.description),
 });
-
-/** An admin may be the only organizer there is. */
-export const dismissalObjection = (member, report) =>
-    report.authorId === member.id && !isAdmin(member)
-        ? 'This is yours, so another organizer decides if it stays.'
-        : null;

@@ -1,4 +1,5 @@
-import { countSeats, placesOf } from './seats.js';
+import { invitedTo, isAhead } from './events.js';
+import { countSeats, packSeats, placesOf, seatsOf } from './seats.js';
 
 /** The seats of one event while they are being changed. A map keeps its order, and that order is the line. */
 class Seating {
@@ -47,4 +48,16 @@ export function reseat(seats, answers, terms) {
     seating.promote();
     for (const answer of answers) seating.take(answer);
     return { seats: [...seating.seats.values()], movedUp: [...seating.movedUp] };
+}
+
+/**
+ * The one way that an event's seats change: `{ seats, seatsVersion, movedUp }` after `answers`. Until the start the
+ * line moves up and, given the `directory`, whoever is no longer invited loses their seat.
+ */
+export function reseatEvent(event, { answers = [], directory, now }) {
+    const ahead = isAhead(event, now);
+    const isInvited = invitedTo(event);
+    const kept = seatsOf(event).filter(({ number }) => !ahead || !directory || isInvited(directory.numbered(number)));
+    const { seats, movedUp } = reseat(kept, answers, { capacity: event.capacity, promotes: ahead });
+    return { seats: packSeats(seats), seatsVersion: event.seatsVersion + 1, movedUp };
 }

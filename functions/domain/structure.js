@@ -13,7 +13,7 @@ export const unitSchema = v.object({
 const byName = (a, b) => (fold(a.name) < fold(b.name) ? -1 : 1);
 
 /** A unit and everything below it, in reading order. */
-export const branchOf = (unit) => [unit, ...unit.children.flatMap(branchOf)];
+const branchOf = (unit) => [unit, ...unit.children.flatMap(branchOf)];
 
 /**
  * A community's units as a tree. Each has its `children` by name, its `members` among `people`, and `above`: the ids

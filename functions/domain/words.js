@@ -9,6 +9,8 @@ export const countPeople = (count) => plural(count, 'person', 'people');
 export const listOf = (words) =>
     words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : (words[0] ?? '');
 
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
 /** One line of at most `length` characters, never cut inside an emoji's code point. */
 export function excerpt(text, length = 140) {
     const characters = [...text.replace(/\s+/g, ' ').trim()];

@@ -24,6 +24,7 @@ const MEANINGS = {
         lines: ({ before, after }) => [describeTime(before), after.cancelReason],
     },
     changed: { lead: 'Changed', kind: 'eventChanges', others: 'changed', lines: describeChange },
+    placed: { lead: 'You have a place', kind: 'eventChanges', others: 'with a place for you', lines: describeChange },
     invited: {
         lead: 'You’re invited',
         kind: 'invitations',
@@ -37,6 +38,7 @@ function readerOf(revision) {
     const { before, after } = revision;
     const [wasInvited, isInvited] = [before ? invitedTo(before) : () => false, invitedTo(after)];
     const seats = new Map(before && seatsOf(before).map((seat) => [seat.number, seat]));
+    const movedUp = new Set(revision.movedUp);
     const hasMoved = before && (isRetimed(revision) || isRelocated(revision));
     return (person) => {
         const seat = seats.get(person.number);
@@ -44,6 +46,7 @@ function readerOf(revision) {
         if (before && isCalledOff(revision)) return hasStake ? { meaning: 'cancelled', hasStake } : null;
         if (!isInvited(person)) return null;
         if (!wasInvited(person)) return { meaning: 'invited', hasStake };
+        if (movedUp.has(person.number)) return { meaning: 'placed', hasStake };
         return hasMoved && seat?.state !== 'no' ? { meaning: 'changed', hasStake } : null;
     };
 }

@@ -1,28 +1,42 @@
+import { mapValues, pick, sumBy } from 'es-toolkit';
 import * as v from 'valibot';
 import { memberAction } from '../core/action.js';
 import { collectionOf, db, idFrom, read, readAll } from '../core/store.js';
 import { isNobody, readersOf } from '../domain/audience.js';
 import { fieldsOf, NOBODY_INVITED, occurrencesOf, planSchema } from '../domain/eventPlan.js';
 import { revise } from '../domain/eventRevision.js';
-import { cancellationSchema, fromDateOn, invitedTo, scopeSchema } from '../domain/events.js';
+import { cancellationSchema, fromDateOn, scopeSchema } from '../domain/events.js';
 import { id } from '../domain/fields.js';
 import { ITEM_TYPES } from '../domain/items.js';
-import { invalid } from '../domain/refusal.js';
+import { LIMITS } from '../domain/limits.js';
+import { permissionObjection } from '../domain/permissions.js';
+import { invalid, refuseIf } from '../domain/refusal.js';
+import { reseatEvent } from '../domain/seating.js';
 import { packSeats } from '../domain/seats.js';
-import { asDate, MINUTE } from '../domain/time.js';
+import { asDate, DAY, HOUR, MINUTE } from '../domain/time.js';
+import { formatCount } from '../domain/words.js';
 import { existingAudience } from '../groups/existing.js';
 import { readDirectory } from '../members/membership.js';
 import { announceRevisions } from './news.js';
-import { reseatEvent } from './places.js';
 import { eventRef, readManagedEvent } from './refs.js';
 
 const INSTANTS = ['startsAt', 'endsAt', 'rsvpDeadline', 'remindAt', 'chasedAt', 'createdAt'];
 
+const TOO_MANY_NAMES = `A series can name at most ${formatCount(LIMITS.namesPerSeries)} people and groups, counting each date. Invite them as a group.`;
+
 const UNANSWERED = { status: 'scheduled', cancelReason: '', seats: packSeats([]), seatsVersion: 0, chasedAt: null };
+
+// An all-day event starts at midnight, when nobody wants a reminder.
+const MORNING = 9 * HOUR;
+
+function dueAt({ startsAt, allDay, reminderMinutesBefore }) {
+    if (reminderMinutesBefore === null) return null;
+    const notice = reminderMinutesBefore * MINUTE;
+    return allDay ? startsAt + MORNING - Math.max(notice, DAY) : startsAt - notice;
+}
 
 /** A reminder that is already due, or sent, stays so until the start or the offset changes. */
 function remindAtOf({ before, after }, now) {
-    const dueAt = (event) => event.reminderMinutesBefore && event.startsAt - event.reminderMinutesBefore * MINUTE;
     if (after.status === 'cancelled') return null;
     if (before && dueAt(before) === dueAt(after)) return before.remindAt;
     return dueAt(after) > now ? dueAt(after) : null;
@@ -30,27 +44,26 @@ function remindAtOf({ before, after }, now) {
 
 /** Stores new and revised dates with all that follows from them: readers, reminders, seats and notices. */
 async function commitRevisions(transaction, call, revisions) {
-    const { community, now } = call;
-    const directory = await readDirectory(community.id);
-    const numbered = revisions.map(({ before, after }) => ({
-        before,
-        after: { ...after, revision: before ? before.revision + 1 : 0 },
-    }));
+    const { community, input, now } = call;
+    const named = sumBy(revisions, ({ after }) => after.invitedGroupIds.length + after.invitedUserIds.length);
+    if (named > LIMITS.namesPerSeries) throw invalid('audience', TOO_MANY_NAMES);
 
-    for (const revision of numbered) {
-        const { id: eventId, ...event } = revision.after;
-        const isInvited = invitedTo(event);
-        const stays = (seat) => isInvited(directory.numbered(seat.number));
-        const fields = {
-            ...event,
-            ...(await reseatEvent(transaction, { communityId: community.id, event: revision.after, stays, now })),
-            readers: readersOf(ITEM_TYPES.event.audienceOf(event), event.createdBy),
-            remindAt: remindAtOf(revision, now),
+    const directory = await readDirectory(community.id);
+    const settled = revisions.map(({ before, after }) => {
+        const { movedUp, ...seating } = reseatEvent(after, { directory, now });
+        const derived = {
+            revision: before ? before.revision + 1 : 0,
+            readers: readersOf(ITEM_TYPES.event.audienceOf(after), after.createdBy),
+            remindAt: remindAtOf({ before, after }, now),
         };
-        for (const field of INSTANTS) fields[field] = asDate(fields[field]);
-        transaction.set(eventRef(community.id, eventId), fields);
+        return { before, after: { ...after, ...seating, ...derived }, movedUp, isCorrection: input.isCorrection };
+    });
+    for (const {
+        after: { id: eventId, ...event },
+    } of settled) {
+        transaction.set(eventRef(community.id, eventId), { ...event, ...mapValues(pick(event, INSTANTS), asDate) });
     }
-    announceRevisions(transaction, call, numbered, directory);
+    announceRevisions(transaction, call, settled, directory);
 }
 
 async function withExistingAudience(communityId, plan) {
@@ -89,9 +102,14 @@ export const createEvent = memberAction(
 );
 
 export const editEvent = memberAction(
-    { input: v.intersect([v.object({ eventId: id, scope: scopeSchema }), planSchema]) },
+    {
+        input: v.intersect([
+            v.object({ eventId: id, scope: scopeSchema, isCorrection: v.optional(v.boolean(), false) }),
+            planSchema,
+        ]),
+    },
     async (call) => {
-        const { eventId, scope, ...input } = call.input;
+        const { eventId, scope, isCorrection, ...input } = call.input;
         const plan = await withExistingAudience(call.community.id, input);
         await db.runTransaction(async (transaction) => {
             const events = await readScope(call, transaction);
@@ -109,6 +127,9 @@ export const editEvent = memberAction(
                     seriesId: after.repeat && (seriesId ?? idFrom(eventId, revision)),
                 },
             }));
+            if (revisions.some(({ before }) => !before)) {
+                refuseIf(permissionObjection(call.community, call.member, 'createEvents'));
+            }
             await commitRevisions(transaction, call, revisions);
         });
     },

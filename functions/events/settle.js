@@ -3,7 +3,7 @@ import { inRounds } from '../core/inRounds.js';
 import { collectionOf, db, readEach, recordOf } from '../core/store.js';
 import { invitedTo } from '../domain/events.js';
 import { memberRef } from '../members/membership.js';
-import { reseatEvent } from './places.js';
+import { saveSeats } from './places.js';
 import { eventRef } from './refs.js';
 
 const BATCH_SIZE = 200;
@@ -38,14 +38,9 @@ async function settleBatch({ communityId, eventId, now }, size) {
         const answers = members.flatMap((member, index) =>
             member && isInvited(member) ? [answerOf(rsvps[index], member, event)] : [],
         );
-        const seating = await reseatEvent(transaction, { communityId, event, answers, now });
-        transaction.update(eventRef(communityId, eventId), seating);
+        const settledIn = await saveSeats(transaction, { communityId, event, answers, now });
         for (const { ref, updateTime } of rsvps) {
-            transaction.update(
-                ref,
-                { pending: false, settledIn: seating.seatsVersion },
-                { lastUpdateTime: updateTime },
-            );
+            transaction.update(ref, { pending: false, settledIn }, { lastUpdateTime: updateTime });
         }
     });
     return rsvps.length === size;
@@ -59,7 +54,7 @@ async function settleAll(target) {
             size = BATCH_SIZE;
         } catch (error) {
             // An answer was changed, or settled elsewhere, since it was read. Fewer at a time are less likely to be.
-            if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+            if (error.code !== GrpcStatus.FAILED_PRECONDITION || size === 1) throw error;
             size = Math.ceil(size / 2);
         }
     }

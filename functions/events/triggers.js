@@ -1,9 +1,4 @@
-import { onWritten } from '../core/trigger.js';
+import { IN_ROUNDS, onWritten } from '../core/trigger.js';
 import { settleAnswer } from './settle.js';
 
-// Few instances with many deliveries each, so that a rush on one event is settled in batches.
-export const onRsvp = onWritten('communities/{communityId}/rsvps/{rsvpId}', settleAnswer, {
-    concurrency: 500,
-    maxInstances: 3,
-    memory: '512MiB',
-});
+export const onRsvp = onWritten('communities/{communityId}/rsvps/{rsvpId}', settleAnswer, IN_ROUNDS);

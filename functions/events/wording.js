@@ -1,4 +1,5 @@
 import { zoneCity } from '../domain/wallClock.js';
+import { dotted } from '../domain/words.js';
 
 const DAY_SHAPE = { weekday: 'long', month: 'short', day: 'numeric' };
 const TIME_SHAPE = { hour: 'numeric', minute: '2-digit' };
@@ -10,7 +11,7 @@ export function describeTime({ startsAt, endsAt, allDay, timeZone }) {
     return allDay ? range : `${range} (${zoneCity(timeZone)} time)`;
 }
 
-export const describeTimeAndPlace = (event) => [describeTime(event), event.location].filter(Boolean).join(' · ');
+export const describeTimeAndPlace = (event) => dotted(describeTime(event), event.location);
 
 /** What every notice about an event shares. `cause` tells it from the event's other notices. */
 export const noticeAbout = (communityId, event, ...cause) => ({

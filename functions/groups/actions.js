@@ -1,25 +1,24 @@
-import { chunk, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import * as v from 'valibot';
 import { memberAction } from '../core/action.js';
 import { collectionOf, db, idFrom, readAll, readExisting } from '../core/store.js';
 import { NOBODY } from '../domain/audience.js';
 import { id, ids } from '../domain/fields.js';
-import { groupSchema } from '../domain/groups.js';
+import { groupSchema, managesGroup } from '../domain/groups.js';
 import { LIMITS } from '../domain/limits.js';
-import { manages } from '../domain/permissions.js';
 import { invalid, notAllowed, Refusal } from '../domain/refusal.js';
 import { groupFinder, MAX_NEW_GROUPS } from '../domain/spreadsheets/groupNames.js';
 import { fold } from '../domain/words.js';
-import { readActiveMembers, readAudienceIds, saveMembers, withGroups } from '../members/membership.js';
+import { changeMembers, readAudienceIds, withGroups } from '../members/membership.js';
 import { groupRef } from './existing.js';
 
 // Group ids are repeated in every member's directory entry.
 const GROUP_ID_LENGTH = 10;
-const MEMBERS_PER_TRANSACTION = 400;
 
 async function requireManager({ community, member, input }) {
     const group = await readExisting(groupRef(community.id, input.groupId), 'group');
-    if (!manages(member, group)) throw notAllowed('Only organizers and the group’s creator can change it.');
+    if (!managesGroup(community, member, group))
+        throw notAllowed('Only organizers and the group’s creator can change it.');
 }
 
 const readGroupNames = (communityId, transaction) =>
@@ -45,13 +44,9 @@ async function setMembership({ community, input: { groupId }, now }, userIds, is
         }
         return withGroups(member, isIn ? [...others, groupId] : others, now);
     };
-    for (const part of chunk(userIds, MEMBERS_PER_TRANSACTION)) {
-        await db.runTransaction(async (transaction) => {
-            const members = await readActiveMembers(community.id, part, transaction);
-            const moving = members.filter((member) => member.groupIds.includes(groupId) !== isIn);
-            saveMembers(transaction, community.id, moving.map(moved));
-        });
-    }
+    await changeMembers(community.id, userIds, (members) =>
+        members.filter((member) => member.groupIds.includes(groupId) !== isIn).map(moved),
+    );
 }
 
 export const createGroup = memberAction(

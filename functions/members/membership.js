@@ -1,11 +1,13 @@
-import { groupBy, mapValues } from 'es-toolkit';
-import { collectionOf, readAll, readEach } from '../core/store.js';
+import { chunk, groupBy, mapValues } from 'es-toolkit';
+import { collectionOf, db, readAll, readEach } from '../core/store.js';
 import { keysOf, peopleIn } from '../domain/audience.js';
 import { openDirectory, pageOf, toEntry } from '../domain/directory.js';
 import { lastAdminObjection } from '../domain/members.js';
 import { isAdmin } from '../domain/permissions.js';
 import { refuseIf } from '../domain/refusal.js';
 import { asDate } from '../domain/time.js';
+
+export const MEMBERS_PER_TRANSACTION = 400;
 
 export const memberRef = (communityId, userId) => collectionOf(communityId, 'members').doc(userId);
 
@@ -51,12 +53,22 @@ export const withGroups = (member, groupIds, now) => ({
     groupAddedAt: Object.fromEntries(groupIds.map((groupId) => [groupId, member.groupAddedAt?.[groupId] ?? now])),
 });
 
+/** Saves the members that `change(members, transaction)` returns, for any number of people, some hundreds at a time. */
+export async function changeMembers(communityId, userIds, change) {
+    for (const part of chunk(userIds, MEMBERS_PER_TRANSACTION)) {
+        await db.runTransaction(async (transaction) => {
+            const members = await readActiveMembers(communityId, part, transaction);
+            saveMembers(transaction, communityId, await change(members, transaction));
+        });
+    }
+}
+
+export async function readAdminIds(communityId, transaction) {
+    const admins = await readAll(collectionOf(communityId, 'members').where('role', '==', 'admin'), transaction);
+    return admins.map((admin) => admin.id);
+}
+
 export async function guardLastAdmin(transaction, communityId, steppingDown) {
-    if (!isAdmin(steppingDown)) return;
-    const admins = await readAll(
-        collectionOf(communityId, 'members').where('role', '==', 'admin').limit(2),
-        transaction,
-    );
-    const adminIds = admins.map((admin) => admin.id);
-    refuseIf(lastAdminObjection(adminIds, steppingDown.id));
+    if (isAdmin(steppingDown))
+        refuseIf(lastAdminObjection(await readAdminIds(communityId, transaction), steppingDown.id));
 }

@@ -1,8 +1,17 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { collectionOf, db, idFrom, userRef, writeInBatches } from '../core/store.js';
+import { collectionOf, db, idFrom, readAll, readEach, userRef, writeInBatches } from '../core/store.js';
 import { asDate, DAY } from '../domain/time.js';
 
 const LIFETIME = 90 * DAY;
+
+const FEW = 30;
+
+/** The members who need other than the usual. Long lists come fresh from the directory, so only the muted matter. */
+function readExceptions(communityId, userIds, kind) {
+    const members = collectionOf(communityId, 'members');
+    if (userIds.length > FEW) return readAll(members.where('mutedKinds', 'array-contains', kind));
+    return readEach(userIds.map((userId) => members.doc(userId)));
+}
 
 /**
  * Puts a notification in each person's inbox, but never in that of `actorId`, who brought it about. `cause` lists
@@ -14,12 +23,13 @@ export async function notify(userIds, { communityId, kind, cause, actorId = null
     if (recipients.size === 0) return;
 
     const causeId = idFrom(communityId, ...cause);
-    const [told, muting] = await Promise.all([
+    const [told, members] = await Promise.all([
         db.collectionGroup('notifications').where('causeId', '==', causeId).select().get(),
-        collectionOf(communityId, 'members').where('mutedKinds', 'array-contains', kind).select().get(),
+        readExceptions(communityId, [...recipients], kind),
     ]);
     for (const { ref } of told.docs) recipients.delete(ref.parent.parent.id);
-    const muted = new Set(muting.docs.map((member) => member.id));
+    for (const member of members) if (member?.status === 'removed') recipients.delete(member.id);
+    const muted = new Set(members.filter((member) => member?.mutedKinds.includes(kind)).map(({ id }) => id));
 
     const dates = { createdAt: FieldValue.serverTimestamp(), expiresAt: asDate(Date.now() + LIFETIME) };
     const notification = { communityId, kind, causeId, actorId, title, body, path, ...dates };

@@ -1,4 +1,4 @@
-import { onWritten } from '../core/trigger.js';
+import { FANS_OUT, onWritten } from '../core/trigger.js';
 import { followPost } from './followPost.js';
 
-export const onPost = onWritten('communities/{communityId}/posts/{postId}', followPost);
+export const onPost = onWritten('communities/{communityId}/posts/{postId}', followPost, FANS_OUT);

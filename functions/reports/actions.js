@@ -3,7 +3,7 @@ import { memberAction } from '../core/action.js';
 import { collectionOf, db, idFrom, readAll, readExisting } from '../core/store.js';
 import { id } from '../domain/fields.js';
 import { refuseIf } from '../domain/refusal.js';
-import { dismissalObjection, REPORT_REASONS, reportSchema, thingAt } from '../domain/reports.js';
+import { REPORT_REASONS, reportSchema, thingAt } from '../domain/reports.js';
 import { asDate } from '../domain/time.js';
 import { announce } from '../notifications/announce.js';
 import { readAs, takeDown } from './content.js';
@@ -43,14 +43,15 @@ export const fileReport = memberAction({ input: reportSchema }, async ({ communi
 const decision = (decide) =>
     memberAction({ input: v.object({ reportId: id }), role: 'organizer' }, async ({ community, member, input }) => {
         const report = await readExisting(reportsOf(community.id).doc(input.reportId), 'report');
+        refuseIf(report.authorId === member.id && 'This is yours, so another organizer decides.');
         const batch = db.batch();
-        const outcome = await decide({ community, member, report, batch });
+        const outcome = await decide?.({ community, member, report, batch });
         for (const { ref } of (await reportsAbout(community.id, report.path).get()).docs) batch.delete(ref);
         await batch.commit();
         return outcome;
     });
 
-export const dismissReport = decision(({ member, report }) => refuseIf(dismissalObjection(member, report)));
+export const dismissReport = decision();
 
 export const upholdReport = decision(async ({ community, member, report, batch }) => {
     const removed = await takeDown(community.id, report.path);

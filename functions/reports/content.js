@@ -2,6 +2,7 @@ import { removePhoto } from '../albums/removePhoto.js';
 import { collectionOf, communityRef, db, read } from '../core/store.js';
 import { isInThread } from '../domain/chat.js';
 import { isOrganizer } from '../domain/permissions.js';
+import { isAmongReaders, wordsOf } from '../domain/posts.js';
 import { notFound } from '../domain/refusal.js';
 import { thingAt } from '../domain/reports.js';
 import { removePost } from '../posts/removePost.js';
@@ -12,7 +13,7 @@ async function mayRead(communityId, member, path) {
     const [collection, parentId] = path.split('/');
     if (thingAt(path) === 'message') return isInThread(member, parentId);
     const parent = await read(collectionOf(communityId, collection).doc(parentId));
-    return isOrganizer(member) || parent?.readers.some((key) => member.keys.includes(key));
+    return isOrganizer(member) || (parent && isAmongReaders(member, parent));
 }
 
 const copyOfPhoto = ({ uploaderId, storageKey, width, height }) => ({
@@ -23,7 +24,7 @@ const copyOfPhoto = ({ uploaderId, storageKey, width, height }) => ({
 
 const copyOfWriting = ({ authorId, body, poll, photos = [] }) => ({
     authorId,
-    body: [body, poll?.question, ...(poll?.options ?? [])].filter(Boolean).join('\n'),
+    body: wordsOf({ body, poll }),
     photos,
 });
 

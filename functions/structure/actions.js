@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import * as v from 'valibot';
 import { memberAction } from '../core/action.js';
 import { collectionOf, db, read, readAll, readExisting } from '../core/store.js';
@@ -6,10 +5,8 @@ import { id, ids } from '../domain/fields.js';
 import { LIMITS } from '../domain/limits.js';
 import { invalid, notFound, Refusal } from '../domain/refusal.js';
 import { openStructure, placementObjection, UNIT_LIMITS, unitSchema } from '../domain/structure.js';
-import { readActiveMembers, saveMembers } from '../members/membership.js';
+import { changeMembers, MEMBERS_PER_TRANSACTION, readActiveMembers, saveMembers } from '../members/membership.js';
 import { unitsOf } from './refs.js';
-
-const MEMBERS_PER_TRANSACTION = 400;
 
 /** Reads the whole tree in the transaction: two moves that are each fine alone could close a loop together. */
 const saveUnit = (communityId, { unitId, isNew, ...fields }) =>
@@ -72,16 +69,14 @@ const people = v.optional(ids(LIMITS.members, 'people'), []);
 export const changeUnitMembers = memberAction(
     { input: v.object({ unitId: id, add: people, remove: people }), role: 'admin' },
     async ({ community, input: { unitId, add, remove } }) => {
-        async function place(userIds, isIn) {
-            for (const part of chunk(userIds, MEMBERS_PER_TRANSACTION)) {
-                await db.runTransaction(async (transaction) => {
-                    await readExisting(unitsOf(community.id).doc(unitId), 'unit', transaction);
-                    const members = await readActiveMembers(community.id, part, transaction);
-                    const moving = members.filter((member) => (member.orgUnitId === unitId) !== isIn);
-                    saveMembers(transaction, community.id, placedIn(isIn ? unitId : null, moving));
-                });
-            }
-        }
+        const place = (userIds, isIn) =>
+            changeMembers(community.id, userIds, async (members, transaction) => {
+                await readExisting(unitsOf(community.id).doc(unitId), 'unit', transaction);
+                return placedIn(
+                    isIn ? unitId : null,
+                    members.filter((member) => (member.orgUnitId === unitId) !== isIn),
+                );
+            });
         await place(add, true);
         await place(remove, false);
     },

@@ -133,3 +133,10 @@ test('dropping out tells the organizers, and is refused after the start or witho
     ])
         assert.equal((await titled(person, 'Vera Novak can’t come')).length, count);
 });
+
+test('when a group is deleted, none of its people is told of a place on the way out', async () => {
+    const forCrew = ({ crew }) => ({ capacity: 1, audience: { ...NOBODY, groupIds: [crew] } });
+    const { event, changeMember, titled, vera, viktor, crew } = await arrange(forCrew, 'vera', 'viktor');
+    await changeMember(vera, 'deleteGroup', { groupId: crew });
+    assert.deepEqual([await event.seats(), await titled(viktor, 'You have a place')], [[], []]);
+});

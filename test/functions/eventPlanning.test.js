@@ -168,3 +168,52 @@ test('those who have not replied are reminded at most once an hour, and an updat
     assert.deepEqual(await titlesFor(wen), ['Please reply: Sorting night']);
     assert.deepEqual(await titlesFor(vera), ['Update from Omar Haddad: Sorting night']);
 });
+
+test('inviting more for the following dates keeps whoever was invited to one of them alone', async () => {
+    const world = await createWorld();
+    const only = (...people) => ({ audience: { ...NOBODY, userIds: people.map(({ id }) => id) } });
+    const { event, vera, viktor, wen } = await arrange({ repeat: repeating(2), ...only(world.vera) }, world);
+    await event.edit({ eventId: (await event.dates())[1].id, ...on('2027-04-27'), ...only(vera, wen) });
+    await event.edit({ scope: 'following', ...only(viktor) });
+    assert.deepEqual(
+        (await event.dates()).map(({ invitedUserIds }) => invitedUserIds),
+        [[viktor.id], [wen.id, viktor.id]],
+    );
+});
+
+test('a longer series leaves dates that were moved alone where they are', async () => {
+    const { event, calendar } = await arrange({ repeat: repeating(2) });
+    await event.edit({ eventId: (await event.dates())[1].id, ...on('2027-04-29') });
+    await event.edit(on('2027-04-21'));
+    await event.edit({ scope: 'following', ...on('2027-04-21'), repeat: repeating(3) });
+    assert.deepEqual(await calendar(), ['04-21T18', '04-29T18', '05-04T18']);
+});
+
+test('a new rule cancels the dates that it drops, and sends no answer to another week', async () => {
+    const { event, calendar } = await arrange({ repeat: repeating(2) });
+    await event.edit({ scope: 'following', repeat: repeating(2, { pattern: 'monthlyByDate' }) });
+    assert.deepEqual(await calendar(), ['04-20T18', '04-27T18 off', '05-20T18']);
+});
+
+test('more places on every date give the first in line one notice, and a corrected location none', async () => {
+    const { event, vera, wen, titlesFor } = await arrange({
+        repeat: repeating(2),
+        capacity: 1,
+        location: 'Mian Street',
+    });
+    for (const { id } of await event.dates())
+        for (const person of [vera, wen]) await event.answer(person, 'going', { on: id });
+    await event.edit({ scope: 'following', capacity: 2, location: 'Main Street', isCorrection: true });
+    assert.deepEqual([await titlesFor(vera), await titlesFor(wen)], [[], ['You have a place: Sorting night']]);
+});
+
+test('an all-day event reminds in the morning', async () => {
+    const { event } = await arrange({ allDay: true, reminderMinutesBefore: 60 });
+    assert.equal((await event.read()).remindAt, Date.UTC(2027, 3, 19, 9));
+});
+
+test('a creator who may no longer create events adds no dates', async () => {
+    const { event, as, ada, omar } = await arrange();
+    await as(ada, 'changeRole', { userId: omar.id, role: 'volunteer' });
+    await assert.rejects(event.edit({ repeat: repeating(2) }), /can create events/);
+});

@@ -115,3 +115,13 @@ test('a new name reaches the directory, a muted kind is not pushed, and one caus
     const pushes = async (person) => (await inboxOf(person)).map(({ push }) => push);
     assert.deepEqual(await Promise.all([vera, wen, ada].map(pushes)), [[false], [true], []]);
 });
+
+test('a demoted organizer no longer manages their groups, and a removed one is told nothing', async () => {
+    const { id, as, ada, omar, inboxOf } = await createWorld();
+    const { groupId } = await as(omar, 'createGroup', groupNamed('Board'));
+    await as(ada, 'changeRole', roleOf(omar, 'volunteer'));
+    await assert.rejects(as(omar, 'changeGroupMembers', { groupId, add: [omar.id] }), { code: 'permission-denied' });
+    await as(ada, 'removeMember', { userId: omar.id });
+    await notify([omar.id], { communityId: id, kind: 'posts', cause: ['late'], title: 'News', body: '', path: '' });
+    assert.deepEqual(await inboxOf(omar), []);
+});

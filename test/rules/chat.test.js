@@ -118,8 +118,11 @@ test('a read marker is its owner’s, and never moves back', async () => {
     assert.equal(await can('owner', updating(marker, { readAt: new Date(1000) })), false);
 });
 
-test('organizers read reports, and only the server writes them', async () => {
+test('organizers read reports about others, and only the server writes them', async () => {
     await world.write('reports/one', { authorId: wen.id, reporterId: vera.id });
-    assert.deepEqual(await whoCan(listing(path('reports'))), ORGANIZERS);
+    await world.write('reports/own', { authorId: world.omar.id, reporterId: vera.id });
+    const listingAboutOthers = (db, { id }) => listing(path('reports'), ['authorId', '!=', id])(db);
+    assert.deepEqual(await whoCan(listingAboutOthers), ORGANIZERS);
+    assert.deepEqual(await whoCan(reading(path('reports/own'))), ['admin']);
     await assertServerOnly(path('reports/one'));
 });

@@ -60,7 +60,11 @@ test('an invite is read by organizers and by its verified address', async () => 
     const { invites } = await world.as(world.ada, 'invitePeople', { people: [{ email }] });
     const mine = everywhere('invites', 'email', '==', email);
     assert.deepEqual(await whoCan(listing(path('invites'))), ORGANIZERS);
-    assert.deepEqual(await whoCan(listing(path('invites'), ['createdBy', '==', vera.id])), ['owner', ...ORGANIZERS]);
+    assert.deepEqual(await whoCan(listing(path('invites'), ['createdBy', '==', vera.id], ['acceptedAt', '==', null])), [
+        'owner',
+        ...ORGANIZERS,
+    ]);
+    assert.deepEqual(await whoCan(listing(path('invites'), ['createdBy', '==', vera.id])), ORGANIZERS);
     assert.deepEqual(await whoCan(mine), []);
     assert.equal(await isAllowed(mine(clientOf({ id: 'pat', email: email.toUpperCase() }))), true);
     assert.equal(await isAllowed(mine(clientOf({ id: 'pat', email }, false))), false);
