@@ -3,7 +3,7 @@ import { channelIdsOf, partnerIn, previewOf } from '../functions/domain/chat';
 import { useThreads } from './chat';
 import { newId, nextSequence } from './ids';
 import { useMembership } from './membership';
-import { enqueueWithPhotos } from './photos';
+import { enqueueWithPhotos, storageKeysOf } from './photos';
 import { inCommunity, myId } from './session';
 import { discardEntry, enqueue, needsAttention, useOutbox } from './sync/outbox';
 import { usePages } from './sync/usePages';
@@ -56,7 +56,7 @@ export async function deleteMessage(threadId, message) {
     const path = messagesPath(threadId, message.id);
     const unsent = useOutbox.getState().entries.find(({ write }) => write?.path === path);
     if (unsent) await discardEntry(unsent.id);
-    const frees = message.photos.map((photo) => photo.storageKey);
+    const frees = storageKeysOf(message.photos);
     // Even an unsent one may be on its way already.
     await enqueue({ label: 'Deleting your message', write: { mode: 'delete', path }, frees });
 }

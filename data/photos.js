@@ -2,16 +2,17 @@ import { useEffect, useState } from 'react';
 import { Refusal } from '../functions/domain/refusal';
 import { connection } from './connection';
 import { holdKept, isKept, openKept } from './media/keptFiles';
+import { removeFiles } from './media/removals';
 import { awaitedKeys, isHeld, upload, useFailedUploads } from './media/uploads';
 import { useOnline } from './network';
 import { inAccount } from './session';
-import { enqueue, useOutbox } from './sync/outbox';
+import { discardEntry, enqueue, useOutbox } from './sync/outbox';
 
-export { removeFiles } from './media/removals';
+export { removeFiles };
 
 const uploadedNow = new Map();
 
-const keysOf = (files) => files.map((file) => file.storageKey);
+export const storageKeysOf = (files) => files.map((file) => file.storageKey);
 
 export const hasMediaStore = () => Boolean(connection.mediaStore);
 
@@ -20,9 +21,16 @@ export const hasMediaStore = () => Boolean(connection.mediaStore);
  * uploaded. The intent may name their `albumId`, and the storage keys that it `frees`, which leave the MediaStore once
  * it has landed.
  */
-export function enqueueWithPhotos(intent, photos = intent.write.data?.photos ?? []) {
-    const keptKeys = keysOf(photos).filter(isKept);
-    return enqueue(keptKeys.length > 0 ? { ...intent, status: 'held', keptKeys, uploaded: {} } : intent);
+export async function enqueueWithPhotos(intent, photos = intent.write.data?.photos ?? []) {
+    const keptKeys = storageKeysOf(photos).filter(isKept);
+    // An earlier edit that still waits for its photos would land after this one, and undo it.
+    const isOvertaken = (entry) =>
+        isHeld(entry) && entry.write.mode === 'update' && entry.write.path === intent.write.path;
+    const overtaken = useOutbox.getState().entries.filter(isOvertaken);
+    const frees = [intent, ...overtaken].flatMap((entry) => entry.frees ?? []);
+
+    await enqueue({ ...intent, frees, ...(keptKeys.length > 0 && { status: 'held', keptKeys, uploaded: {} }) });
+    for (const { id, uploaded } of overtaken) await discardEntry(id).then(() => removeFiles(Object.values(uploaded)));
 }
 
 function explainFailure() {
@@ -55,23 +63,23 @@ export const urlOf = async (storageKey) =>
 
 /** Where a kept or stored file loads from: undefined until that is known, and null if it cannot be. */
 export function useFileUrl(storageKey) {
-    const [url, setUrl] = useState();
+    const [found, setFound] = useState({});
     const online = useOnline();
     useEffect(() => {
         let isCurrent = true;
         urlOf(storageKey)
             .catch(() => null)
-            .then((found) => isCurrent && setUrl(found));
+            .then((url) => isCurrent && setFound({ storageKey, url }));
         return () => {
             isCurrent = false;
         };
     }, [storageKey, online]);
-    return url;
+    return found.storageKey === storageKey ? found.url : undefined;
 }
 
 /** Keeps a form's files on the device while it shows them, and lets go of those that it drops. */
 export function useKeptFiles(files) {
-    const keys = JSON.stringify(keysOf(files));
+    const keys = JSON.stringify(storageKeysOf(files));
     useEffect(() => holdKept(JSON.parse(keys)), [keys]);
 }
 

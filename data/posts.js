@@ -1,8 +1,8 @@
 import { difference, uniqBy } from 'es-toolkit/array';
-import { addressingOf } from '../functions/domain/posts';
+import { addressingOf, wordsOf } from '../functions/domain/posts';
 import { ask } from './ask';
 import { readableBy, useMembership } from './membership';
-import { enqueueWithPhotos, removeFiles } from './photos';
+import { enqueueWithPhotos, removeFiles, storageKeysOf } from './photos';
 import { inCommunity, myId } from './session';
 import { discardEntry, useOutbox } from './sync/outbox';
 import { useLive } from './sync/useLive';
@@ -39,7 +39,7 @@ export const isUnpublished = (post) => Boolean(post.sending && !post.editedAt);
 export const publishPost = (postId, { body, photos, poll, audience }) =>
     enqueueWithPhotos({
         label: 'Your post',
-        text: [body, poll?.question, ...(poll?.options ?? [])].filter(Boolean).join('\n'),
+        text: wordsOf({ body, poll }),
         ifRefused: 'You can no longer post this there.',
         write: {
             mode: 'set',
@@ -61,8 +61,6 @@ export function useWithdrawal(postId) {
     const entryId = useOutbox(({ entries }) => entries.find(isItsEntry)?.id);
     return entryId && (() => discardEntry(entryId));
 }
-
-const storageKeysOf = (photos) => photos.map((photo) => photo.storageKey);
 
 export const editPost = (post, { body, photos }) =>
     enqueueWithPhotos({

@@ -6,7 +6,7 @@ import { expo } from './expo.mjs';
 // Added to exports only: the dev server has no service worker to register.
 const REGISTRATION = `<script>addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'))</script>`;
 
-export const writeServiceWorker = (folder) =>
+const writeServiceWorker = (folder) =>
     generateSW({
         swDest: path.join(folder, 'sw.js'),
         globDirectory: folder,

@@ -30,6 +30,9 @@ export function formatInstant(instant, shape, timeZone) {
     return formatters.get(key).format(instant);
 }
 
+/** A calendar day or a clock time, held as a luxon date in UTC. */
+export const formatDay = (day, shape) => formatInstant(day.toMillis(), shape, 'UTC');
+
 export const deviceZone = () => DateTime.local().zoneName;
 
 export const startOfDay = (instant) => new Date(instant).setHours(0, 0, 0, 0);

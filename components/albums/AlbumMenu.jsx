@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useConfirm } from '../../context/DialogContext';
 import { deleteAlbum } from '../../data/albums';
 import { plural } from '../../functions/domain/words';
-import { goBack } from '../shell/DetailScreen';
+import { useExit } from '../shell/useExit';
 import { MenuButton } from '../ui/Menu';
 import { AlbumEditor } from './AlbumEditor';
 
 export function AlbumMenu({ album }) {
+    const exit = useExit();
     const confirm = useConfirm();
     const [renaming, setRenaming] = useState(false);
 
@@ -15,7 +16,7 @@ export function AlbumMenu({ album }) {
         const consequence = `The album${photos} will be deleted for everyone. This can’t be undone.`;
         if (!(await confirm({ title: `Delete ${album.title}?`, consequence, action: 'Delete album' }))) return;
         await deleteAlbum(album.id);
-        goBack('albums');
+        exit.back('albums');
     }
 
     const items = [

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { submitApproval, useChains, useRequest } from '../../data/approvals';
 import { useMembership } from '../../data/membership';
 import { uploadNow } from '../../data/photos';
@@ -7,6 +6,7 @@ import { requestSchema } from '../../functions/domain/approvals';
 import { LIMITS } from '../../functions/domain/limits';
 import { AttachmentField } from '../photos/AttachmentField';
 import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { useExit } from '../shell/useExit';
 import { Button } from '../ui/Button';
 import { DraftNotice } from '../ui/DraftNotice';
 import { MarkdownField } from '../ui/MarkdownField';
@@ -39,6 +39,7 @@ function NoChainsScreen() {
 }
 
 function RequestForm({ chains, earlier }) {
+    const exit = useExit();
     const onlyChainId = chains.length === 1 ? chains[0].id : null;
     const { title = '', details = '', attachments = [], templateId = onlyChainId } = earlier ?? {};
     const form = useForm({
@@ -48,7 +49,7 @@ function RequestForm({ chains, earlier }) {
         async onSubmit(input, requestId) {
             const stored = await uploadNow(input.attachments);
             const { approvalId } = await submitApproval({ ...input, attachments: stored, requestId });
-            router.replace(hrefTo(`approvals/${approvalId}`));
+            exit.onTo(`approvals/${approvalId}`);
         },
     });
     return (

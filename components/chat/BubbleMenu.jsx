@@ -12,6 +12,7 @@ const NAMED_BY = 40;
 /**
  * What can be done with a bubble: copy it, report the document at `path`, or one of `items`. A long press opens the
  * menu. So does a tap on a phone, and in a browser, where a click selects text, a button that shows on hover and focus.
+ * A photo takes those presses itself, so without text the button always shows.
  */
 export function BubbleMenu({ remark, isMine, title, path, items = [], className, children }) {
     const [isOpen, setOpen] = useState(false);
@@ -29,12 +30,12 @@ export function BubbleMenu({ remark, isMine, title, path, items = [], className,
             >
                 {children}
             </Pressable>
-            {IN_BROWSER && (
+            {(IN_BROWSER || remark.body === '') && (
                 <IconButton
                     icon="ellipsis-horizontal"
                     label={`${title} options: ${excerpt(remark.body, NAMED_BY) || 'photo'}`}
                     look="bare"
-                    className="opacity-0 focus-visible:opacity-100 group-hover:opacity-100"
+                    className={remark.body === '' ? '' : 'opacity-0 focus-visible:opacity-100 group-hover:opacity-100'}
                     onPress={open}
                 />
             )}

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 import { hrefTo } from '../../data/session';
 import { countSeats, placesLeft, seatsOf } from '../../functions/domain/seats';
-import { formatCount, plural } from '../../functions/domain/words';
+import { dotted, formatCount, plural } from '../../functions/domain/words';
 import { Card } from '../ui/Card';
 import { Meter } from '../ui/Meter';
 import { Text } from '../ui/Text';
 import { DateTile } from './DateTile';
 import { GoingFaces } from './GoingFaces';
 import { StandingTag } from './StandingTag';
-import { describeHours, describeRepeat, dotted } from './wording';
+import { describeHours, describeRepeat } from './wording';
 
 function describeRest(left, { maybe, waiting }) {
     if (left === null) return maybe > 0 && `${formatCount(maybe)} maybe`;

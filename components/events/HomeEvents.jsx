@@ -7,6 +7,7 @@ import { useMyStanding } from '../../data/rsvps';
 import { hrefTo } from '../../data/session';
 import { canAnswer } from '../../functions/domain/events';
 import { STATE_NAMES } from '../../functions/domain/seats';
+import { dotted } from '../../functions/domain/words';
 import { BlueSurface } from '../ui/BlueSurface';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -15,7 +16,7 @@ import { Touchable } from '../ui/Touchable';
 import { AnswerButtons } from './AnswerButtons';
 import { DateTile } from './DateTile';
 import { EventCard } from './EventCard';
-import { describeHours, dotted } from './wording';
+import { describeHours } from './wording';
 
 function ReplyCard({ event, othersWaiting, now }) {
     const acknowledge = (answer) =>

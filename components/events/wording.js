@@ -52,8 +52,6 @@ export function ordinal(number) {
     return `${number}${(!isTeen && [null, 'st', 'nd', 'rd'][number % 10]) || 'th'}`;
 }
 
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
-
 export const STATE_TONES = {
     going: 'good',
     maybe: 'warn',

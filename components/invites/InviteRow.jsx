@@ -3,6 +3,7 @@ import { useNow } from '../../context/useNow';
 import { inviteAndMail, revokeInvite } from '../../data/invites';
 import { useMembership } from '../../data/membership';
 import { formatCode, isExpired } from '../../functions/domain/invites';
+import { dotted } from '../../functions/domain/words';
 import { formatInstant } from '../../utils/dates';
 import { groupNamesOf } from '../members/PersonRow';
 import { IconTile } from '../ui/Icon';
@@ -42,7 +43,7 @@ export function InviteRow({ invite }) {
         },
         { icon: 'close-circle-outline', title: 'Revoke', danger: true, onPress: revoke },
     ];
-    const about = [invite.name && invite.email, groupNamesOf(invite, groups)].filter(Boolean).join(' · ');
+    const about = dotted(invite.name && invite.email, groupNamesOf(invite, groups));
     return (
         <Row
             leading={<IconTile name="mail-outline" tone={standing.tone} />}

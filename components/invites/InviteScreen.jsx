@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import * as v from 'valibot';
 import { inviteAndMail } from '../../data/invites';
-import { hrefTo } from '../../data/session';
 import { inviteesSchema, readAddresses } from '../../functions/domain/invites';
 import { countPeople, excerpt } from '../../functions/domain/words';
 import { DetailScreen } from '../shell/DetailScreen';
+import { useExit } from '../shell/useExit';
 import { ImportCard } from '../spreadsheets/ImportCard';
 import { Page } from '../ui/Page';
 import { SubmitButton } from '../ui/SubmitButton';
@@ -28,14 +27,15 @@ const schema = v.object({
     groupIds: v.array(v.string()),
 });
 
-export function InviteScreen({ groupId }) {
+export function InviteScreen() {
+    const exit = useExit();
     const form = useForm({
-        initial: { people: '', groupIds: groupId ? [groupId] : [] },
+        initial: { people: '', groupIds: [] },
         schema,
         draft: 'invite',
         async onSubmit({ people, groupIds }) {
             tellOutcome(await inviteAndMail(people.map((person) => ({ ...person, groupIds }))));
-            router.dismissTo(hrefTo('roster?show=invited'));
+            exit.backTo('roster?show=invited');
         },
     });
     const count = new Set(readAddresses(form.values.people).people.map(({ email }) => email)).size;

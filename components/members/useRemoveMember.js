@@ -3,10 +3,11 @@ import { useConfirm } from '../../context/DialogContext';
 import { forgetCommunity } from '../../data/communities';
 import { removeMember } from '../../data/members';
 import { useMembership } from '../../data/membership';
-import { goBack } from '../shell/DetailScreen';
+import { useExit } from '../shell/useExit';
 import { toast } from '../ui/toast';
 
 export function useRemoveMember() {
+    const exit = useExit();
     const confirm = useConfirm();
     return async (person) => {
         const consequence =
@@ -14,7 +15,7 @@ export function useRemoveMember() {
         if (!(await confirm({ title: `Remove ${person.name}?`, consequence, action: 'Remove' }))) return;
         await removeMember(person.id);
         toast.done(`${person.name} was removed`);
-        goBack('roster');
+        exit.back('roster');
     };
 }
 

@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { Button } from '../ui/Button';
+import { afterOverlay } from '../ui/Overlay';
 import { Sheet } from '../ui/Sheet';
 import { EmptyState } from '../ui/states';
 
@@ -32,8 +33,7 @@ export function AccessSheet({ source, onChoose, onClose }) {
 
     function chooseOther() {
         onClose();
-        // iOS cannot present the picker in the frame that dismisses this sheet.
-        requestAnimationFrame(() => onChoose(other));
+        afterOverlay(() => onChoose(other));
     }
 
     return (

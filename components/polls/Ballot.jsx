@@ -6,7 +6,7 @@ import { isUnpublished } from '../../data/posts';
 import { hrefTo } from '../../data/session';
 import { isClosed } from '../../functions/domain/polls';
 import { isAmongReaders } from '../../functions/domain/posts';
-import { plural } from '../../functions/domain/words';
+import { dotted, plural } from '../../functions/domain/words';
 import { formatInstant } from '../../utils/dates';
 import { knock } from '../../utils/haptics';
 import { toggled } from '../../utils/toggled';
@@ -14,8 +14,6 @@ import { TextButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { toast } from '../ui/toast';
 import { PollOption } from './PollOption';
-
-const inOneLine = (...parts) => parts.filter(Boolean).join(' · ');
 
 function standingOf({ vote, revealed, results }, isAsked) {
     if (vote?.sending) return 'Sending your vote';
@@ -47,7 +45,7 @@ export function Ballot({ post }) {
     return (
         <View className="gap-2">
             <Text variant="label" tone={closed ? 'soft' : 'accent'}>
-                {inOneLine(
+                {dotted(
                     closed ? 'Poll closed' : 'Poll',
                     poll.anonymous && 'Anonymous',
                     poll.multiChoice && 'Choose any',
@@ -69,7 +67,7 @@ export function Ballot({ post }) {
             </View>
             <View className="-my-2 min-h-11 flex-row items-center gap-3">
                 <Text variant="small" tone="soft" className="flex-1">
-                    {inOneLine(standingOf(mine, isAsked), closing)}
+                    {dotted(standingOf(mine, isAsked), closing)}
                 </Text>
                 {results?.ballots?.length > 0 && <TextButton title="See who" href={hrefTo(`posts/${post.id}/votes`)} />}
             </View>

@@ -3,10 +3,9 @@ import { percentFor } from '../../functions/domain/polls';
 import { plural } from '../../functions/domain/words';
 import { Icon } from '../ui/Icon';
 import { Meter } from '../ui/Meter';
+import { MARKS } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-const MARKS = { checkbox: ['square-outline', 'checkbox'], radio: ['ellipse-outline', 'checkmark-circle'] };
 
 /** As tall without its bar as with it, so that results which arrive later move nothing. */
 export function PollOption({ poll, optionId, results, checked, disabled, onPress }) {

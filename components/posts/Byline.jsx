@@ -3,7 +3,7 @@ import { useNow } from '../../context/useNow';
 import { useMembership } from '../../data/membership';
 import { hrefTo } from '../../data/session';
 import { bylineOf } from '../../functions/domain/directory';
-import { listOf } from '../../functions/domain/words';
+import { dotted, listOf } from '../../functions/domain/words';
 import { formatAgo } from '../../utils/dates';
 import { SeenTag } from '../reach/SeenTag';
 import { Avatar } from '../ui/Avatar';
@@ -35,7 +35,7 @@ export function Byline({ post }) {
                 <View className="flex-1">
                     <Text variant="strong">{bylineOf(author)}</Text>
                     <Text variant="small" tone="soft">
-                        {facts.filter(Boolean).join(' · ')}
+                        {dotted(...facts)}
                     </Text>
                 </View>
             </Touchable>

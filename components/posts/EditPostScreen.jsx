@@ -1,7 +1,8 @@
 import { useMembership } from '../../data/membership';
 import { editPost, usePost } from '../../data/posts';
 import { editedPostSchema } from '../../functions/domain/posts';
-import { DetailScreen, goBack, UnloadedScreen } from '../shell/DetailScreen';
+import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { useExit } from '../shell/useExit';
 import { DraftNotice } from '../ui/DraftNotice';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
@@ -11,13 +12,14 @@ import { useForm } from '../ui/useForm';
 import { ContentFields } from './ContentFields';
 
 function Editor({ post, parent }) {
+    const exit = useExit();
     const form = useForm({
         initial: { body: post.body, photos: post.photos, hasPoll: post.poll !== null },
         schema: editedPostSchema,
         draft: `post/${post.id}`,
         async onSubmit(content) {
             await editPost(post, content);
-            goBack(parent);
+            exit.back(parent);
         },
     });
     return (

@@ -9,7 +9,8 @@ import { deviceZone } from '../../utils/dates';
 import { knock } from '../../utils/haptics';
 import { AudienceField } from '../members/AudienceField';
 import { BLANK_POLL, PollFields } from '../polls/PollFields';
-import { DetailScreen, goBack } from '../shell/DetailScreen';
+import { DetailScreen } from '../shell/DetailScreen';
+import { useExit } from '../shell/useExit';
 import { Button } from '../ui/Button';
 import { DraftNotice } from '../ui/DraftNotice';
 import { Page } from '../ui/Page';
@@ -33,6 +34,7 @@ const within = (targets, audience) => ({
 });
 
 function Composer({ targets, groupId }) {
+    const exit = useExit();
     const { can, directory } = useMembership();
     const parent = groupId ? `groups/${groupId}` : '';
     const form = useForm({
@@ -47,7 +49,7 @@ function Composer({ targets, groupId }) {
         async onSubmit(post, postId) {
             await publishPost(postId, post);
             knock();
-            goBack(parent);
+            exit.back(parent);
         },
     });
     const { hasPoll } = form.values;

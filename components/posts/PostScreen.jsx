@@ -4,13 +4,15 @@ import { isUnpublished, usePost } from '../../data/posts';
 import { useSeen } from '../../data/reach';
 import { CommentBar } from '../comments/CommentBar';
 import { Comments } from '../comments/Comments';
-import { DetailScreen, goBack, UnloadedScreen } from '../shell/DetailScreen';
+import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { useExit } from '../shell/useExit';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { PostContent } from './PostContent';
 import { PostMenu } from './PostMenu';
 
 export function PostScreen({ postId }) {
+    const exit = useExit();
     const live = usePost(postId);
     const page = useRef(null);
     const post = live.data;
@@ -23,7 +25,7 @@ export function PostScreen({ postId }) {
             key={postId}
             label={post.poll ? 'Poll' : 'Post'}
             parent=""
-            actions={<PostMenu post={post} onDeleted={() => goBack('')} />}
+            actions={<PostMenu post={post} onDeleted={() => exit.back('')} />}
             footer={isPublished && <CommentBar parentType="post" parentId={postId} pageRef={page} />}
         >
             <Page ref={page}>

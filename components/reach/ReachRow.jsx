@@ -1,6 +1,7 @@
 import { useMembership } from '../../data/membership';
 import { useSeenAt } from '../../data/reach';
 import { STATE_NAMES } from '../../functions/domain/seats';
+import { dotted } from '../../functions/domain/words';
 import { formatAgo } from '../../utils/dates';
 import { MessageButton } from '../chat/MessageButton';
 import { groupNamesOf, PersonRow } from '../members/PersonRow';
@@ -15,7 +16,7 @@ export function ReachRow({ subject, person, hasSeen, isAssignee, reply, now }) {
     return (
         <PersonRow
             person={person}
-            detail={facts.filter(Boolean).join(' · ') || groupNamesOf(person, groups)}
+            detail={dotted(...facts) || groupNamesOf(person, groups)}
             trailing={isAssignee && <Tag label="Assignee" tone="good" />}
             aside={<MessageButton person={person} />}
         />

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { watchMedia } from '../../data/media/watchMedia';
 import { useProfile } from '../../data/profile';
 import { startPush } from '../../data/push';
-import { hrefIn, useSession } from '../../data/session';
+import { currentCommunityId, hrefIn, useSession } from '../../data/session';
 import { onRefusal } from '../../data/sync/outbox';
 import { onNotificationPress } from '../../utils/localNotifications';
 import { deferred } from '../ui/deferred';
@@ -12,11 +12,17 @@ import { Opening } from './WelcomeScreen';
 
 const NameScreen = deferred(() => import('../welcome/screens'), 'NameScreen');
 
+function openNotification({ communityId, path }) {
+    const next = hrefIn(communityId, path);
+    // The router would open another community's screen inside the open one, so the way there leads through the start.
+    router.navigate(communityId === currentCommunityId() ? next : { pathname: '/', params: { next } });
+}
+
 function SignedIn({ userId, children }) {
     const profile = useProfile();
     useEffect(() => startPush(userId), [userId]);
     useEffect(() => watchMedia(userId), [userId]);
-    useEffect(() => onNotificationPress(({ communityId, path }) => router.navigate(hrefIn(communityId, path))), []);
+    useEffect(() => onNotificationPress(openNotification), []);
     useEffect(() => onRefusal(({ label, reason }) => toast.problem(`${label} was not sent. ${reason}`)), []);
 
     if (profile.data === undefined) return <Opening live={profile} />;

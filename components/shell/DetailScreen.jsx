@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsDesk } from '../../context/useIsDesk';
-import { hrefTo } from '../../data/session';
 import { Glow } from '../ui/Glow';
 import { IconButton } from '../ui/IconButton';
 import { Column, Page, PageContext } from '../ui/Page';
@@ -10,9 +8,7 @@ import { Unloaded } from '../ui/states';
 import { Text } from '../ui/Text';
 import { PageTitle } from './PageTitle';
 import { SyncBanner } from './SyncBanner';
-
-/** Goes back, or up to `parent` when the screen was opened from a link. */
-export const goBack = (parent) => (router.canGoBack() ? router.back() : router.replace(hrefTo(parent)));
+import { useExit } from './useExit';
 
 /**
  * A screen below a section's first. Its bar holds Back, a `label` (or a `heading` of its own) and `actions`; its child
@@ -31,6 +27,7 @@ export function DetailScreen({
     glow = false,
     children,
 }) {
+    const exit = useExit();
     const isDesk = useIsDesk();
     const insets = useSafeAreaInsets();
     const page = {
@@ -39,7 +36,11 @@ export function DetailScreen({
         bottomSpace: 24 + (footer ? 0 : insets.bottom),
     };
     return (
-        <KeyboardAvoidingView behavior="padding" className="flex-1 overflow-hidden bg-page">
+        <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={isDesk ? insets.top : 0}
+            className="flex-1 overflow-hidden bg-page"
+        >
             <PageTitle title={title ?? label} />
             {glow && <Glow />}
             <PageContext value={page}>
@@ -48,7 +49,7 @@ export function DetailScreen({
                     style={{ marginTop: isDesk ? 8 : insets.top }}
                 >
                     {!(isDesk && besideList) && (
-                        <IconButton icon="chevron-back" label="Back" onPress={() => goBack(parent)} />
+                        <IconButton icon="chevron-back" label="Back" onPress={() => exit.back(parent)} />
                     )}
                     <View className="flex-1">
                         {heading ?? (

@@ -1,15 +1,14 @@
-import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { hrefTo } from '../../data/session';
 import { importPeople } from '../../data/spreadsheets';
 import { countPeople, formatCount, plural } from '../../functions/domain/words';
 import { tellOutcome } from '../invites/wording';
+import { useExit } from '../shell/useExit';
 import { Button } from '../ui/Button';
 import { Meter } from '../ui/Meter';
 import { Text } from '../ui/Text';
 
 export function ImportButton({ plan }) {
-    const navigation = useNavigation();
+    const exit = useExit();
     const [progress, setProgress] = useState(null);
     const count = plan.people.length;
 
@@ -17,8 +16,7 @@ export function ImportButton({ plan }) {
         const follow = (mailed, total) => setProgress({ mailed, total });
         follow(0, count);
         tellOutcome(await importPeople(plan, follow).finally(() => setProgress(null)));
-        // A long list takes minutes, and its sender may have moved on to another screen.
-        if (navigation.isFocused()) router.dismissTo(hrefTo('roster?show=invited'));
+        exit.backTo('roster?show=invited');
     }
 
     return (

@@ -1,3 +1,4 @@
+import { dotted } from '../../functions/domain/words';
 import { Avatar } from '../ui/Avatar';
 import { IconTile } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -5,7 +6,7 @@ import { Text } from '../ui/Text';
 
 /** A row of the spreadsheet: who is invited into which groups, or the reason that nobody is. */
 export function PreviewRow({ person: { row, name, email, hasMoreAddresses, groupNames, reason }, findGroup }) {
-    const address = [name && email, hasMoreAddresses && 'the first of several addresses'].filter(Boolean).join(' · ');
+    const address = dotted(name && email, hasMoreAddresses && 'the first of several addresses');
     const groups = groupNames.flatMap((groupName) => findGroup(groupName)?.name ?? []).join(', ');
     return (
         <Row

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useConfirm } from '../../context/DialogContext';
 import { deleteUnit } from '../../data/structure';
-import { goBack } from '../shell/DetailScreen';
+import { useExit } from '../shell/useExit';
 import { MenuButton } from '../ui/Menu';
 import { UnitEditor } from './UnitEditor';
 
 export function UnitMenu({ structure, unit }) {
+    const exit = useExit();
     const confirm = useConfirm();
     const [editor, setEditor] = useState(null);
 
@@ -16,7 +17,7 @@ export function UnitMenu({ structure, unit }) {
             : 'Its sub-units move to the top. Its people stay in the community, in no unit.';
         if (!(await confirm({ title: `Delete ${unit.name}?`, consequence, action: 'Delete unit' }))) return;
         await deleteUnit(unit.id);
-        goBack('structure');
+        exit.back('structure');
     }
 
     const items = [

@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { useMembership } from '../../data/membership';
-import { hrefTo } from '../../data/session';
 import { createTask, editTask, useTask } from '../../data/tasks';
 import { LIMITS } from '../../functions/domain/limits';
 import { permissionObjection } from '../../functions/domain/permissions';
 import { managingObjection, taskSchema } from '../../functions/domain/tasks';
-import { DetailScreen, goBack, UnloadedScreen } from '../shell/DetailScreen';
+import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { useExit } from '../shell/useExit';
 import { DraftNotice } from '../ui/DraftNotice';
 import { MarkdownField } from '../ui/MarkdownField';
 import { Page } from '../ui/Page';
@@ -68,13 +67,14 @@ function NotAllowed({ label, objection }) {
 }
 
 export function NewTaskScreen({ groupId }) {
+    const exit = useExit();
     const { community, me } = useMembership();
     const objection = permissionObjection(community, me, 'createTasks');
     if (objection) return <NotAllowed label="New task" objection={objection} />;
 
     async function create(input, requestId) {
         const { taskId } = await createTask({ ...input, requestId });
-        router.replace(hrefTo(`tasks/${taskId}`));
+        exit.onTo(`tasks/${taskId}`);
     }
 
     return (
@@ -90,6 +90,7 @@ export function NewTaskScreen({ groupId }) {
 }
 
 export function EditTaskScreen({ taskId }) {
+    const exit = useExit();
     const { me } = useMembership();
     const live = useTask(taskId);
     const page = `tasks/${taskId}`;
@@ -99,7 +100,7 @@ export function EditTaskScreen({ taskId }) {
 
     async function save(input) {
         await editTask(taskId, input);
-        goBack(page);
+        exit.back(page);
     }
 
     // A saved copy may be out of date, so the form starts again from the server's task; typing is kept in its draft.

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { useConfirm } from '../../context/DialogContext';
@@ -15,6 +14,7 @@ import { Comments } from '../comments/Comments';
 import { NudgeButton } from '../reach/NudgeButton';
 import { SeenButton } from '../reach/SeenTag';
 import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { useExit } from '../shell/useExit';
 import { Markdown } from '../ui/Markdown';
 import { MenuButton } from '../ui/Menu';
 import { Page } from '../ui/Page';
@@ -29,13 +29,14 @@ import { urgencyOf } from './wording';
 const HALF_ROW = { look: 'outline', tight: true, className: 'grow basis-36' };
 
 function TaskMenu({ task }) {
+    const exit = useExit();
     const confirm = useConfirm();
 
     async function remove() {
         const consequence = 'Its sub-tasks and comments go with it, for everyone.';
         if (!(await confirm({ title: 'Delete this task?', consequence, action: 'Delete task' }))) return;
         await deleteTask(task.id);
-        router.dismissTo(hrefTo('tasks'));
+        exit.backTo('tasks');
     }
 
     const items = [

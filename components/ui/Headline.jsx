@@ -1,19 +1,22 @@
 import { View } from 'react-native';
 import { Text } from './Text';
 
-// Space Grotesk has no italic.
-const SLANT = { transform: [{ skewX: '-10deg' }] };
+// Space Grotesk has no italic, and Android no skew. A turn, a stretch and a turn back make a slant of ten degrees.
+const TURN = { transform: [{ rotate: '47.52deg' }] };
+const STRETCH_AND_RETURN = { transform: [{ rotate: '-42.48deg' }, { scaleX: 1.092 }, { scaleY: 0.9157 }] };
 
 /** Our two-tone title: the `lead` in ink, then the `accent` in blue. */
 export function Headline({ lead, accent, level }) {
     return (
-        <View style={SLANT} className="pl-1">
-            <Text variant="display" level={level}>
-                {lead}
-                <Text variant="display" tone="accent">
-                    {accent}
+        <View style={STRETCH_AND_RETURN} className="pl-1">
+            <View style={TURN}>
+                <Text variant="display" level={level}>
+                    {lead}
+                    <Text variant="display" tone="accent">
+                        {accent}
+                    </Text>
                 </Text>
-            </Text>
+            </View>
         </View>
     );
 }

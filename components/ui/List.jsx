@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { use } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Boundary } from './Boundary';
 import { Notice } from './Notice';
 import { Column, PageContext } from './Page';
@@ -8,6 +8,10 @@ import { Unloaded } from './states';
 
 const NO_ROWS = [];
 const FILL = { flex: 1, minHeight: 0 };
+
+// In a browser the list would pass this on to an element.
+export const KEYBOARD = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' } });
+
 const UNREADABLE = <Notice tone="soft" icon="alert-circle-outline" text="This item can’t be shown." />;
 
 const idOf = (item) => item.id;
@@ -28,7 +32,7 @@ export function List({ live, data = live?.data, header, footer, empty, renderIte
             keyExtractor={idOf}
             recycleItems={false}
             estimatedItemSize={cards ? 150 : 62}
-            keyboardShouldPersistTaps="handled"
+            {...KEYBOARD}
             onEndReached={live?.loadMore}
             renderItem={({ item, index }) => (
                 <Column className={cards ? 'pb-3' : ''}>

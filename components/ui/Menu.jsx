@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { IconTile } from './Icon';
 import { IconButton } from './IconButton';
+import { afterOverlay } from './Overlay';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 import { attempt } from './toast';
@@ -10,8 +11,7 @@ import { attempt } from './toast';
 export function MenuSheet({ title, items, onClose }) {
     function choose(onPress) {
         onClose();
-        // iOS cannot present the next sheet in the frame that dismisses this one.
-        if (onPress) requestAnimationFrame(() => attempt(onPress));
+        if (onPress) afterOverlay(() => attempt(onPress));
     }
     return (
         <Sheet title={title} onClose={onClose}>

@@ -1,10 +1,28 @@
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { ToastHost } from './ToastHost';
+
+// iOS presents nothing, neither an overlay nor a picker, until the one before it has gone.
+const HANDOVER = Platform.OS === 'ios' ? 100 : 0;
+
+export const afterOverlay = (work) => setTimeout(work, HANDOVER);
 
 /** A layer over the whole app that traps the focus, and closes on Escape or Android's Back. */
 export function Overlay({ label, onClose, children }) {
+    const [visible, setVisible] = useState(HANDOVER === 0);
+    useEffect(() => {
+        const timer = afterOverlay(() => setVisible(true));
+        return () => clearTimeout(timer);
+    }, []);
     return (
-        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+        <Modal
+            visible={visible}
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={label}
+            onRequestClose={onClose}
+        >
             <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50">
                 {children}
             </KeyboardAvoidingView>

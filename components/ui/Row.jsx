@@ -42,7 +42,7 @@ export function Row({
     );
 }
 
-const MARKS = { checkbox: ['square-outline', 'checkbox'], radio: ['ellipse-outline', 'checkmark-circle'] };
+export const MARKS = { checkbox: ['square-outline', 'checkbox'], radio: ['ellipse-outline', 'checkmark-circle'] };
 
 export function CheckRow({ role = 'checkbox', checked, onChange, ...row }) {
     const mark = <Icon name={MARKS[role][Number(checked)]} tone={checked ? 'accent' : 'soft'} size={24} />;

@@ -20,6 +20,8 @@ export function TextBox({ label, icon, error, lines, onChange, onSubmit, classNa
                 aria-label={label}
                 aria-invalid={Boolean(error)}
                 multiline={Boolean(lines)}
+                // iOS lifts a box above the keyboard only if the box does not scroll by itself.
+                scrollEnabled={Boolean(style?.maxHeight)}
                 textAlignVertical={lines ? 'top' : 'center'}
                 placeholderTextColor={usePalette().soft}
                 onChangeText={onChange}

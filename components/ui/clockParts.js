@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { formatInstant } from '../../utils/dates';
+import { formatDay } from '../../utils/dates';
 
 /** A date is "2027-04-20" and a time "18:00": what a calendar and a clock on the wall say, in no zone. */
 export const CLOCK_PARTS = {
@@ -12,5 +12,5 @@ export const parsePart = (part, value) => DateTime.fromFormat(value, CLOCK_PARTS
 export function describePart(part, value) {
     const parsed = parsePart(part, value);
     const { shape, placeholder } = CLOCK_PARTS[part];
-    return parsed.isValid ? formatInstant(parsed.toMillis(), shape, 'UTC') : placeholder;
+    return parsed.isValid ? formatDay(parsed, shape) : placeholder;
 }

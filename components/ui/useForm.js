@@ -8,14 +8,14 @@ const asTyped = (values) => values;
 
 /**
  * A form whose values, passed through `toInput`, are checked by the schema that the server uses. Errors show from the
- * first try on, each at its field, the server's too. `onSubmit(input, requestId)` gets the same request id until it
- * succeeds; it returns false to stay in the form. With a `draft` name the values are kept on the device till then.
+ * first try on, each at its field, the server's too. `onSubmit(input, requestId)` gets the same request id for the
+ * same input; it returns false to stay in the form. With a `draft` name the values are kept on the device till then.
  */
 export function useForm({ initial, schema, toInput = asTyped, draft: draftName, onSubmit }) {
     const draft = useDraft(draftName, initial);
     const [tried, setTried] = useState(false);
     const [refused, setRefused] = useState(null);
-    const requestId = useRef(null);
+    const request = useRef(null);
     const sending = useRef(null);
 
     const values = draft.value;
@@ -27,7 +27,7 @@ export function useForm({ initial, schema, toInput = asTyped, draft: draftName, 
     }
 
     function reset() {
-        requestId.current = null;
+        request.current = null;
         setTried(false);
         draft.discard();
     }
@@ -42,8 +42,9 @@ export function useForm({ initial, schema, toInput = asTyped, draft: draftName, 
         setTried(true);
         const { output } = check(schema, toInput(values));
         if (!output) return;
-        if (!requestId.current) requestId.current = newId();
-        const outcome = await Promise.resolve(onSubmit(output, requestId.current)).catch(showAtField);
+        const content = JSON.stringify(output);
+        if (request.current?.content !== content) request.current = { id: newId(), content };
+        const outcome = await Promise.resolve(onSubmit(output, request.current.id)).catch(showAtField);
         if (outcome !== false) reset();
     }
 

@@ -13,6 +13,7 @@ export function NewCommunityScreen() {
     const form = useForm({
         initial: { name: '', description: '', privacy: 'inviteOnly', timeZone: deviceZone() },
         schema: communitySchema,
+        draft: 'new-community',
         async onSubmit(input, requestId) {
             const { communityId } = await createCommunity({ ...input, requestId });
             router.replace(hrefIn(communityId));

@@ -10,7 +10,7 @@ function followOutbox({ userId, entries }, before) {
     for (const { keptKeys, frees, status } of before.entries.filter(({ id }) => !remaining.has(id))) {
         if (keptKeys) releaseKept(userId, keptKeys);
         // An entry that leaves while it is waiting has landed.
-        if (frees && status === 'waiting') removeFiles(frees);
+        if (frees?.length > 0 && status === 'waiting') removeFiles(frees);
     }
     uploadHeld();
 }

@@ -77,14 +77,9 @@ export function listen(source, onResult, onError) {
     return () => stops.forEach((stop) => stop());
 }
 
-/** Reads a source once, from the server. */
+/** Reads a collection once, from the server. */
 export async function fetchOnce(source) {
-    if (isDocument(source))
-        return recordOf(await firestore.getDocFromServer(firestore.doc(connection.db, source.path)));
     const snapshots = await Promise.all(split(source).map((part) => firestore.getDocsFromServer(toQuery(part))));
     const rows = snapshots.flatMap((snapshot) => snapshot.docs.map(recordOf)).filter(Boolean);
     return arrange(source, rows).slice(0, source.limit);
 }
-
-/** Counts on the server, at one read for each thousand documents. */
-export const countOnce = async (source) => (await firestore.getCountFromServer(toQuery(source))).data().count;

@@ -1,21 +1,22 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
-import { Platform } from 'react-native';
+import { shareAsync } from 'expo-sharing';
+import { NativeModules, Platform } from 'react-native';
 import { backend, openApp, press, sees, type } from '../support/native/app';
 
 const setConnected = (isConnected) => act(() => addNetworkStateListener.mock.calls[0][0]({ isConnected }));
 
 /** Chooses a moment in the system's picker: a dialog on Android, part of a sheet on iOS. */
 async function pickIn(label, moment) {
-    const dialog = jest
-        .spyOn(DateTimePickerAndroid, 'open')
-        .mockImplementation(({ onValueChange }) => onValueChange({}, moment));
+    for (const dialog of [NativeModules.RNCDatePicker, NativeModules.RNCTimePicker]) {
+        dialog.open.mockResolvedValue({ action: 'dateSetAction', timestamp: moment.getTime(), utcOffset: 0 });
+    }
     await press(label);
-    if (Platform.OS === 'android') return expect(dialog).toHaveBeenCalled();
+    if (Platform.OS === 'android') return;
     await sees('Done');
     act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, moment));
-    return press('Done');
+    await press('Done');
 }
 
 test('an event is planned with the phone’s pickers, in the community’s zone', async () => {
@@ -42,4 +43,17 @@ test('an answer given offline waits, and takes its place on reconnecting', async
     setConnected(true);
     await sees('You’re going');
     await waitFor(async () => expect(await event.seats()).toEqual(['Vera going']));
+});
+
+test('a calendar file is shared without the globals that Hermes lacks', async () => {
+    const world = await backend.createWorld();
+    await openApp(world.vera, (await backend.planEvent(world)).href);
+    await sees('Are you coming?');
+    Object.defineProperty(globalThis, 'crypto', { value: undefined, writable: true });
+    await press('Add to calendar');
+    await waitFor(() =>
+        expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/Sorting-night\.ics$/), {
+            mimeType: 'text/calendar',
+        }),
+    );
 });

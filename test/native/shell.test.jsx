@@ -52,6 +52,21 @@ test('a push reaches notifee, and pressing it opens its item', async () => {
     await sees('Member since');
 });
 
+test('a notification that starts the app opens its item, in its own community', async () => {
+    const [world, garden] = [await backend.createWorld(), await backend.createWorld()];
+    await backend.enrol(garden.id, [world.wen]);
+    const notification = { data: { communityId: garden.id, path: `groups/${await garden.addGroup('Weeders')}` } };
+    if (Platform.OS === 'android') notifee.getInitialNotification.mockResolvedValueOnce({ notification });
+    await openApp(world.wen, world.href());
+    if (Platform.OS === 'ios') {
+        await sees('No posts yet');
+        await act(() =>
+            notifee.onForegroundEvent.mock.lastCall[0]({ type: EventType.PRESS, detail: { notification } }),
+        );
+    }
+    await sees('Weeders');
+});
+
 test('with push denied there are badges only', async () => {
     notifee.displayNotification.mockClear();
     notifee.requestPermission.mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });

@@ -2,7 +2,7 @@ import { useGlobalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { useMyStanding } from '../../../data/rsvps';
 import { dayOf, wallClockOf } from '../../../functions/domain/wallClock';
-import { deviceZone, formatInstant } from '../../../utils/dates';
+import { deviceZone, formatDay } from '../../../utils/dates';
 import { List } from '../../ui/List';
 import { Text } from '../../ui/Text';
 import { EventCard } from '../EventCard';
@@ -14,7 +14,7 @@ const weekOf = (instant, zone) => dayOf(wallClockOf(instant, zone).date).startOf
 function nameWeek({ startsAt, endsAt, timeZone }, now) {
     const week = weekOf(startsAt < now && now < endsAt ? now : startsAt, timeZone);
     const { weeks } = week.diff(weekOf(now, deviceZone()), 'weeks');
-    return NEAR_WEEKS[weeks] ?? `Week of ${formatInstant(week.toMillis(), 'monthDay', 'UTC')}`;
+    return NEAR_WEEKS[weeks] ?? `Week of ${formatDay(week, 'monthDay')}`;
 }
 
 /** A `List` of the events of a `live` source, under the names of their weeks unless `byWeek` is off. */

@@ -3,10 +3,10 @@ import { usePastEvents } from '../../../data/events';
 import { useMembership } from '../../../data/membership';
 import { useMyStanding } from '../../../data/rsvps';
 import { canAnswer } from '../../../functions/domain/events';
+import { dotted } from '../../../functions/domain/words';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/Chips';
 import { EmptyState } from '../../ui/states';
-import { dotted } from '../wording';
 import { Agenda } from './Agenda';
 
 const SCREENFUL = 8;

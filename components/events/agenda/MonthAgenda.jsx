@@ -4,7 +4,7 @@ import { useMembership } from '../../../data/membership';
 import { hrefTo } from '../../../data/session';
 import { DAY } from '../../../functions/domain/time';
 import { dayOf, wallClockOf } from '../../../functions/domain/wallClock';
-import { deviceZone, formatInstant } from '../../../utils/dates';
+import { deviceZone, formatDay } from '../../../utils/dates';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { daysOf } from '../wording';
@@ -33,7 +33,7 @@ export function MonthAgenda({ whose, caption, now }) {
                     {caption}
                     <MonthGrid value={date} today={today} countOn={countOn} onChange={setDate} />
                     <Text variant="label" tone="soft" level={2}>
-                        {formatInstant(day.toMillis(), 'longDay', 'UTC')}
+                        {formatDay(day, 'longDay')}
                     </Text>
                 </>
             }

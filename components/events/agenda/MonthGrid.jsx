@@ -2,21 +2,19 @@ import { chunk } from 'es-toolkit/array';
 import { View } from 'react-native';
 import { dayOf } from '../../../functions/domain/wallClock';
 import { plural } from '../../../functions/domain/words';
-import { formatInstant } from '../../../utils/dates';
+import { formatDay } from '../../../utils/dates';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
 const MAX_DOTS = 3;
 
-const name = (day, shape) => formatInstant(day.toMillis(), shape, 'UTC');
-
 function DayCell({ day, count, selected, isToday, onPress }) {
     return (
         <Touchable
             role="radio"
             aria-checked={selected}
-            label={`${name(day, 'longDay')}, ${plural(count, 'event')}`}
+            label={`${formatDay(day, 'longDay')}, ${plural(count, 'event')}`}
             onPress={onPress}
             className={`min-h-11 flex-1 items-center justify-center rounded-2xl ${selected ? 'bg-fill-blue' : isToday ? 'bg-accent/10' : ''}`}
         >
@@ -62,14 +60,14 @@ export function MonthGrid({ value, today, countOn, onChange }) {
             <View className="flex-row items-center">
                 <IconButton icon="chevron-back" label="Previous month" look="bare" onPress={() => turn(-1)} />
                 <Text variant="heading" aria-live="polite" className="flex-1 text-center">
-                    {name(month, 'month')}
+                    {formatDay(month, 'month')}
                 </Text>
                 <IconButton icon="chevron-forward" label="Next month" look="bare" onPress={() => turn(1)} />
             </View>
             <View aria-hidden className="flex-row">
                 {weeks[0].map((day) => (
                     <Text key={day.weekday} variant="tag" tone="soft" numberOfLines={1} className="flex-1 text-center">
-                        {name(day, 'weekday')}
+                        {formatDay(day, 'weekday')}
                     </Text>
                 ))}
             </View>

@@ -5,10 +5,12 @@ import { editEvent, useSeries } from '../../../data/events';
 import { useMembership } from '../../../data/membership';
 import { useOnline } from '../../../data/network';
 import { planOf, planSchema } from '../../../functions/domain/eventPlan';
-import { revise } from '../../../functions/domain/eventRevision';
+import { isRelocated, revise } from '../../../functions/domain/eventRevision';
 import { fromDateOn } from '../../../functions/domain/events';
 import { plural } from '../../../functions/domain/words';
-import { DetailScreen, goBack, UnloadedScreen } from '../../shell/DetailScreen';
+import { DetailScreen, UnloadedScreen } from '../../shell/DetailScreen';
+import { useExit } from '../../shell/useExit';
+import { SwitchRow } from '../../ui/Row';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { useForm } from '../../ui/useForm';
 import { EventGate } from '../EventGate';
@@ -17,25 +19,28 @@ import { EventForm } from './EventForm';
 import { valuesOf } from './planValues';
 
 function EditEventForm({ events, scope }) {
+    const exit = useExit();
     const [event] = events;
     const { directory } = useMembership();
     const confirm = useConfirm();
     const now = useNow();
     // A draft belongs to the revision that it began from, so that it cannot undo a later one.
     const [draft] = useState(`event/${event.id}/${event.revision}/${scope}`);
+    const [isCorrection, setIsCorrection] = useState(false);
     const form = useForm({
         initial: valuesOf(planOf(event, events.length)),
         schema: planSchema,
         draft,
         async onSubmit(plan) {
-            const consequence = describeConsequences(revise(events, plan, scope), directory, now);
+            const revisions = revise(events, plan, scope).map((revision) => ({ ...revision, isCorrection }));
+            const consequence = describeConsequences(revisions, directory, now);
             if (
                 consequence &&
                 !(await confirm({ title: 'Save these changes?', consequence, action: 'Save changes', tone: 'accent' }))
             )
                 return false;
-            await editEvent(event.id, scope, plan);
-            return goBack(`events/${event.id}`);
+            await editEvent(event.id, scope, { ...plan, isCorrection });
+            return exit.back(`events/${event.id}`);
         },
     });
     return (
@@ -47,6 +52,17 @@ function EditEventForm({ events, scope }) {
             <EventForm
                 form={form}
                 invitePlaceholder="Choose who"
+                belowLocation={
+                    isRelocated({ before: event, after: form.values }) && (
+                        <SwitchRow
+                            title="Just a correction"
+                            detail="The place is the same, so nobody is told"
+                            divided={false}
+                            value={isCorrection}
+                            onChange={setIsCorrection}
+                        />
+                    )
+                }
                 canRepeat={!event.seriesId || scope === 'following'}
             />
         </DetailScreen>

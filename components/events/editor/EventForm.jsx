@@ -2,6 +2,7 @@ import { useNow } from '../../../context/useNow';
 import { timesOf } from '../../../functions/domain/eventPlan';
 import { LIMITS } from '../../../functions/domain/limits';
 import { zoneCity } from '../../../functions/domain/wallClock';
+import { dotted } from '../../../functions/domain/words';
 import { deviceZone } from '../../../utils/dates';
 import { AudienceField } from '../../members/AudienceField';
 import { DateTimeField } from '../../ui/DateTimeField';
@@ -9,13 +10,12 @@ import { DraftNotice } from '../../ui/DraftNotice';
 import { MarkdownField } from '../../ui/MarkdownField';
 import { Page } from '../../ui/Page';
 import { TextField } from '../../ui/TextField';
-import { dotted } from '../wording';
 import { EventOptions } from './EventOptions';
 import { LocationField } from './LocationField';
 import { withStart } from './planValues';
 
 /** The fields of `planSchema`: first what every event needs, then the rest folded into rows. */
-export function EventForm({ form, invitePlaceholder, canRepeat }) {
+export function EventForm({ form, invitePlaceholder, canRepeat, belowLocation }) {
     const { values } = form;
     const now = useNow();
     const startHint = dotted(
@@ -35,6 +35,7 @@ export function EventForm({ form, invitePlaceholder, canRepeat }) {
             />
             <DateTimeField label="Ends" dateOnly={values.allDay} {...form.field('end')} />
             <LocationField now={now} {...form.field('location')} />
+            {belowLocation}
             <AudienceField label="Invite" placeholder={invitePlaceholder} {...form.field('audience')} />
             <MarkdownField
                 label="Details"

@@ -1,14 +1,13 @@
-import { router } from 'expo-router';
 import * as v from 'valibot';
 import { useNow } from '../../../context/useNow';
 import { createEvent } from '../../../data/events';
 import { useMembership } from '../../../data/membership';
-import { hrefTo } from '../../../data/session';
 import { EVERYONE, isNobody, NOBODY, peopleIn } from '../../../functions/domain/audience';
 import { movedTo, PLAN_DEFAULTS, planOf, planSchema } from '../../../functions/domain/eventPlan';
 import { addDays, calendarDate, daysBetween, wallClockOf } from '../../../functions/domain/wallClock';
 import { countPeople, formatCount } from '../../../functions/domain/words';
 import { DetailScreen } from '../../shell/DetailScreen';
+import { useExit } from '../../shell/useExit';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { useForm } from '../../ui/useForm';
 import { EventGate } from '../EventGate';
@@ -19,6 +18,7 @@ import { valuesOf } from './planValues';
 const toInput = (values) => ({ ...values, audience: isNobody(values.audience) ? EVERYONE : values.audience });
 
 function NewEventForm({ plan, draft }) {
+    const exit = useExit();
     const { directory } = useMembership();
     const form = useForm({
         initial: valuesOf(plan),
@@ -27,7 +27,7 @@ function NewEventForm({ plan, draft }) {
         draft,
         async onSubmit(input, requestId) {
             const { eventId } = await createEvent(input, requestId);
-            router.replace(hrefTo(`events/${eventId}`));
+            exit.onTo(`events/${eventId}`);
         },
     });
     const { audience } = toInput(form.values);

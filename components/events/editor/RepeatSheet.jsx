@@ -10,7 +10,7 @@ import {
 } from '../../../functions/domain/recurrence';
 import { addDays, dayOf } from '../../../functions/domain/wallClock';
 import { plural } from '../../../functions/domain/words';
-import { formatInstant } from '../../../utils/dates';
+import { formatDay } from '../../../utils/dates';
 import { toggled } from '../../../utils/toggled';
 import { Button } from '../../ui/Button';
 import { Chip, Chips } from '../../ui/Chips';
@@ -34,10 +34,8 @@ const ENDINGS = [
     { value: 'until', label: 'On a date' },
 ];
 
-const nameDay = (day, shape) => formatInstant(day.toMillis(), shape, 'UTC');
-
 function patternsFor(date) {
-    const weekday = nameDay(dayOf(date), 'longWeekday');
+    const weekday = formatDay(dayOf(date), 'longWeekday');
     return [
         { value: null, label: 'Never' },
         { value: 'weekly', label: 'Weekly' },
@@ -58,7 +56,7 @@ function Weekdays({ date, value, onChange }) {
                         key={weekday}
                         role="checkbox"
                         tight
-                        title={nameDay(dayOf(date).set({ weekday }), 'weekday')}
+                        title={formatDay(dayOf(date).set({ weekday }), 'weekday')}
                         selected={isOn}
                         onPress={() => isOnlyOne || onChange(toggled(value, [weekday], !isOn))}
                     />

@@ -1,12 +1,12 @@
 import { useIsDesk } from '../../../context/useIsDesk';
 import { useMembership } from '../../../data/membership';
 import { STATE_NAMES } from '../../../functions/domain/seats';
-import { plural } from '../../../functions/domain/words';
+import { dotted, plural } from '../../../functions/domain/words';
 import { daysFrom, formatInstant } from '../../../utils/dates';
 import { MessageButton } from '../../chat/MessageButton';
 import { groupNamesOf, PersonRow } from '../../members/PersonRow';
 import { Tag } from '../../ui/Tag';
-import { dotted, ordinal, STATE_TONES } from '../wording';
+import { ordinal, STATE_TONES } from '../wording';
 
 function describeOrigin({ enteredBy, answeredAt }, note, directory, now) {
     if (enteredBy !== null) return dotted(`Answer entered by ${directory.numbered(enteredBy)?.name}`, note);

@@ -13,7 +13,7 @@ import { SubmitButton } from '../../ui/SubmitButton';
 import { TextField } from '../../ui/TextField';
 import { useForm } from '../../ui/useForm';
 
-const schema = v.looseObject({ note: text(LIMITS.description) });
+const schema = v.looseObject({ note: v.nullable(text(LIMITS.description)) });
 
 /** The dates of a series that I can answer; offline, those that the agenda has saved. */
 function useOpenDates(event, now) {
@@ -27,11 +27,12 @@ function useOpenDates(event, now) {
 export function AnswerSheet({ event, standing, note, now, onClose }) {
     const dates = useOpenDates(event, now);
     const form = useForm({
-        initial: { guests: standing.guestsAsked, note, forAll: false },
+        // The note stays null until it is typed in, since the stored one may still be on its way.
+        initial: { guests: standing.guestsAsked, note: null, forAll: false },
         schema,
         draft: `answer/${event.id}`,
         async onSubmit(values) {
-            if (values.note !== note) await leaveNote(event, values.note);
+            if (values.note !== null) await leaveNote(event, values.note);
             await Promise.all(
                 (values.forAll ? dates : [event]).map((date) => answerEvent(date, standing.answer, values.guests)),
             );
@@ -66,6 +67,7 @@ export function AnswerSheet({ event, standing, note, now, onClose }) {
                 lines={2}
                 limit={LIMITS.description}
                 {...form.field('note')}
+                value={form.values.note ?? note}
             />
         </Sheet>
     );

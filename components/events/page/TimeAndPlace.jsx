@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+import { dotted } from '../../../functions/domain/words';
 import { IconTile } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { copyText } from '../../ui/toast';
-import { describeDays, describeDistance, describeHours, describeRepeat, describeViewerTime, dotted } from '../wording';
+import { describeDays, describeDistance, describeHours, describeRepeat, describeViewerTime } from '../wording';
 
 function Fact({ icon, tone, title, lines, children }) {
     return (

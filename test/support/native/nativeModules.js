@@ -1,5 +1,10 @@
 // Stand-ins for what is native code on a phone. None of the app's own modules is mocked.
 import 'react-native-gesture-handler/jestSetup';
+import { NativeModules } from 'react-native';
+
+for (const picker of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+    NativeModules[picker] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 Object.defineProperty(globalThis, 'fetch', { value: globalThis.backend.fetch, writable: true });
 
@@ -25,3 +30,5 @@ jest.mock('expo-network', () => ({
     getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
     addNetworkStateListener: jest.fn(),
 }));
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
