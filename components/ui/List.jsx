@@ -10,7 +10,7 @@ const NO_ROWS = [];
 const FILL = { flex: 1, minHeight: 0 };
 
 // In a browser the list would pass this on to an element.
-export const KEYBOARD = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' } });
+const KEYBOARD = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' } });
 
 const UNREADABLE = <Notice tone="soft" icon="alert-circle-outline" text="This item can’t be shown." />;
 

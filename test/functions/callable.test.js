@@ -4,7 +4,7 @@ import * as actions from '../../functions/actions.js';
 import { act } from '../../functions/index.js';
 import { createWorld } from '../support/world.js';
 
-const ACCOUNT_ACTIONS = ['createCommunity', 'joinCommunity', 'deleteAccount'];
+const ACCOUNT_ACTIONS = ['createCommunity', 'joinCommunity', 'listSoleCharges', 'deleteAccount'];
 
 const [world, elsewhere] = await Promise.all([createWorld(), createWorld()]);
 await world.as(world.ada, 'removeMember', { userId: world.omar.id });

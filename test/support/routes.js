@@ -10,7 +10,7 @@ const SHOWS = {
     '/new-community': /Who can join/,
     '/join': /Invite code/,
     '/join/[code]': /Invite code/,
-    '/delete-account': /Riverside Cleanup/,
+    '/delete-account': /Delete my account/,
     '': /towpath is closed/,
     more: /Org structure/,
     notifications: /Maya Okafor/,
