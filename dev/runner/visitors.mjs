@@ -8,10 +8,14 @@ export const DEVICES = {
     desk: { viewport: { width: 1440, height: 900 }, hasTouch: false },
 };
 
+export function signInLinkFor(email, next) {
+    const url = `${originOf('app')}/finish-sign-in?next=${encodeURIComponent(next)}`;
+    return getAuth().generateSignInWithEmailLink(email, { url, handleCodeInApp: true });
+}
+
 /** Signs a Playwright page in through a real link, which leads on to the screen at `next`. */
 export async function signIn(page, { email }, next) {
-    const url = `${originOf('app')}/finish-sign-in?next=${encodeURIComponent(next)}`;
-    await page.goto(await getAuth().generateSignInWithEmailLink(email, { url, handleCodeInApp: true }));
+    await page.goto(await signInLinkFor(email, next));
     await page.getByLabel('E-mail address').fill(email);
     await page.getByRole('button', { name: 'Finish signing in' }).click();
     await page.waitForURL(({ pathname }) => pathname !== '/finish-sign-in');

@@ -40,7 +40,8 @@ async function tellAudience(communityId, post) {
 }
 
 export async function followPost({ communityId, postId, before, after }) {
-    if (before && after) return;
+    const cameOrWent = Boolean(before) !== Boolean(after);
+    if (!cameOrWent) return;
     const ref = postRef(communityId, postId);
     const post = await read(ref);
     if (v.is(wellFormed, post)) await tellAudience(communityId, post);

@@ -3,11 +3,10 @@ import notifee from '@notifee/react-native';
 import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { loadDeferred } from '../../../components/ui/deferred';
-import { startSession } from '../../../data/account';
+import { finishSignIn, startSession } from '../../../data/account';
 import { connect } from '../../../data/connection';
 import { useSession } from '../../../data/session';
 import { localServices } from '../../../dev/standIns/localServices';
-import { signInAs } from '../../../dev/standIns/signInAs';
 
 export const { backend } = globalThis;
 
@@ -41,7 +40,8 @@ afterEach(() => expect(errors.splice(0)).toEqual([]));
 /** Renders the whole app against the emulators, signed in as `person` (or as nobody), at an address. */
 export async function openApp(person, href) {
     if (person && person.id !== useSession.getState().user?.id) {
-        await signInAs(person.email);
+        const link = await backend.signInLinkFor(person.email, '/');
+        await finishSignIn(person.email, new URL(link).searchParams.get('oobCode'));
         await waitFor(() => expect(useSession.getState().user?.id).toBe(person.id));
     }
     render(<ExpoRoot context={routes} location={href} />);

@@ -6,6 +6,7 @@ export default class extends ReactNativeEnvironment {
         await super.setup();
         const modules = [
             '../world.js',
+            '../../../dev/runner/visitors.mjs',
             '../../../dev/sample/cast.mjs',
             '../routes.js',
             '../../stored/releases.js',
