@@ -25,6 +25,8 @@ module.exports = {
             'grotesk-bold': ['SpaceGrotesk_700Bold', 'system-ui', 'sans-serif'],
         },
         extend: {
+            // A row wraps sooner as its text grows.
+            flexBasis: defaultTheme.spacing,
             borderRadius: { xl: '12px', '2xl': '16px', card: '28px' },
             maxWidth: { column: '760px', wide: '1120px' },
         },

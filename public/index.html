@@ -26,6 +26,12 @@
                 scrollbar-width: thin;
                 scrollbar-color: rgb(var(--soft) / 0.4) transparent;
             }
+            /* The router collapses the screens beneath the open one. Their lists would measure every row as empty,
+               lose their place and load page after page, so they keep their size unseen. */
+            [aria-hidden='true']:has(.stacked-screen) {
+                display: flex !important;
+                visibility: hidden;
+            }
             @media (prefers-color-scheme: dark) {
                 html {
                     background: #0a0a0a;

@@ -45,7 +45,7 @@ export function HomeScreen() {
                 </View>
                 {isDesk && (
                     <ScrollView
-                        className="w-[36%] max-w-[420px] grow-0 border-l border-line"
+                        className="w-[36%] min-w-[364px] max-w-[420px] grow-0 border-l border-line"
                         contentContainerClassName="gap-4 px-6 py-7"
                     >
                         <ComingUp otherwise={NOTHING_COMING} />

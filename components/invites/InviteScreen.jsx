@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 import { inviteAndMail } from '../../data/invites';
+import { useMembership } from '../../data/membership';
 import { inviteesSchema, readAddresses } from '../../functions/domain/invites';
+import { permissionObjection } from '../../functions/domain/permissions';
 import { countPeople, excerpt } from '../../functions/domain/words';
-import { DetailScreen } from '../shell/DetailScreen';
+import { DetailScreen, RefusedScreen } from '../shell/DetailScreen';
 import { useExit } from '../shell/useExit';
 import { ImportCard } from '../spreadsheets/ImportCard';
 import { Page } from '../ui/Page';
@@ -38,6 +40,10 @@ export function InviteScreen() {
             exit.backTo('roster?show=invited');
         },
     });
+    const { community, me } = useMembership();
+    const objection = permissionObjection(community, me, 'invitePeople');
+    if (objection) return <RefusedScreen label="Invite people" parent="roster" objection={objection} />;
+
     const count = new Set(readAddresses(form.values.people).people.map(({ email }) => email)).size;
     return (
         <DetailScreen

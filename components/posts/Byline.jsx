@@ -33,8 +33,10 @@ export function Byline({ post }) {
             >
                 <Avatar person={author} />
                 <View className="flex-1">
-                    <Text variant="strong">{bylineOf(author)}</Text>
-                    <Text variant="small" tone="soft">
+                    <Text variant="strong" numberOfLines={2}>
+                        {bylineOf(author)}
+                    </Text>
+                    <Text variant="small" tone="soft" numberOfLines={2}>
                         {dotted(...facts)}
                     </Text>
                 </View>

@@ -1,12 +1,11 @@
 import { useMembership } from '../../data/membership';
 import { editPost, usePost } from '../../data/posts';
 import { editedPostSchema } from '../../functions/domain/posts';
-import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { DetailScreen, RefusedScreen, UnloadedScreen } from '../shell/DetailScreen';
 import { useExit } from '../shell/useExit';
 import { DraftNotice } from '../ui/DraftNotice';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
-import { EmptyState } from '../ui/states';
 import { SubmitButton } from '../ui/SubmitButton';
 import { useForm } from '../ui/useForm';
 import { ContentFields } from './ContentFields';
@@ -45,9 +44,5 @@ export function EditPostScreen({ postId }) {
     const parent = `posts/${postId}`;
     if (!live.data) return <UnloadedScreen live={live} thing="post" parent="" />;
     if (live.data.authorId === me.id) return <Editor key={postId} post={live.data} parent={parent} />;
-    return (
-        <DetailScreen label="Edit post" parent={parent}>
-            <EmptyState icon="lock-closed-outline" title="This isn’t your post" text="Only its author can change it." />
-        </DetailScreen>
-    );
+    return <RefusedScreen label="Edit post" parent={parent} objection="Only its author can change a post." />;
 }

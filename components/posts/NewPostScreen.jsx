@@ -9,12 +9,11 @@ import { deviceZone } from '../../utils/dates';
 import { knock } from '../../utils/haptics';
 import { AudienceField } from '../members/AudienceField';
 import { BLANK_POLL, PollFields } from '../polls/PollFields';
-import { DetailScreen } from '../shell/DetailScreen';
+import { DetailScreen, RefusedScreen } from '../shell/DetailScreen';
 import { useExit } from '../shell/useExit';
 import { Button } from '../ui/Button';
 import { DraftNotice } from '../ui/DraftNotice';
 import { Page } from '../ui/Page';
-import { EmptyState } from '../ui/states';
 import { SubmitButton } from '../ui/SubmitButton';
 import { useForm } from '../ui/useForm';
 import { ContentFields } from './ContentFields';
@@ -90,12 +89,10 @@ export function NewPostScreen({ groupId }) {
     const targets = useTargets();
     if (hasTarget(targets)) return <Composer key={groupId} targets={targets} groupId={groupId} />;
     return (
-        <DetailScreen label="New post" parent="">
-            <EmptyState
-                icon="lock-closed-outline"
-                title="You can’t post here yet"
-                text="Ask an organizer to post for you, or to add you to a group."
-            />
-        </DetailScreen>
+        <RefusedScreen
+            label="New post"
+            parent=""
+            objection="Ask an organizer to post for you, or to add you to a group."
+        />
     );
 }

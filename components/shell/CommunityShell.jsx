@@ -23,7 +23,13 @@ function RecentScreen({ navigation, route, children }) {
             return !routes.slice(0, -MOUNTED_SCREENS).some(({ key }) => key === route.key);
         },
     );
-    return isRecent && <Boundary>{children}</Boundary>;
+    return (
+        isRecent && (
+            <View className="stacked-screen flex-1">
+                <Boundary>{children}</Boundary>
+            </View>
+        )
+    );
 }
 
 export function CommunityShell() {

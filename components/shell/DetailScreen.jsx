@@ -4,7 +4,7 @@ import { useIsDesk } from '../../context/useIsDesk';
 import { Glow } from '../ui/Glow';
 import { IconButton } from '../ui/IconButton';
 import { Column, Page, PageContext } from '../ui/Page';
-import { Unloaded } from '../ui/states';
+import { EmptyState, Unloaded } from '../ui/states';
 import { Text } from '../ui/Text';
 import { PageTitle } from './PageTitle';
 import { SyncBanner } from './SyncBanner';
@@ -79,6 +79,15 @@ export function UnloadedScreen({ live, thing, ...screen }) {
             <Page>
                 <Unloaded live={live} thing={thing} />
             </Page>
+        </DetailScreen>
+    );
+}
+
+/** Stands in for a detail screen that this person reached by its address but may not use. */
+export function RefusedScreen({ objection, ...screen }) {
+    return (
+        <DetailScreen {...screen}>
+            <EmptyState icon="lock-closed-outline" tone="soft" title="This isn’t open to you" text={objection} />
         </DetailScreen>
     );
 }

@@ -39,7 +39,11 @@ export function SideRail() {
         <RailLink key={section.path} section={section} active={section.path === current} badge={badges[section.path]} />
     );
     return (
-        <View role="navigation" aria-label="Main" className="w-[15.75rem] max-w-[30%] border-r border-line bg-card">
+        <View
+            role="navigation"
+            aria-label="Main"
+            className="w-[13.5rem] max-w-[30%] xl:w-[15.75rem] border-r border-line bg-card"
+        >
             <View className="px-3.5 pb-3 pt-4">
                 <CommunitySwitch />
             </View>

@@ -55,7 +55,7 @@ export function ListPane() {
     const pane = PANES[useCurrentSection()];
     if (!pane) return null;
     return (
-        <View className="w-[36%] min-w-[330px] max-w-[420px] border-r border-line">
+        <View className="w-[36%] min-w-[384px] max-w-[420px] border-r border-line">
             <InPaneContext value>
                 <pane.Screen />
             </InPaneContext>

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useMembership } from '../../data/membership';
 import { permissionObjection } from '../../functions/domain/permissions';
-import { DetailScreen } from '../shell/DetailScreen';
+import { DetailScreen, RefusedScreen } from '../shell/DetailScreen';
 import { Page } from '../ui/Page';
-import { EmptyState } from '../ui/states';
 import { ImportPreview } from './ImportPreview';
 import { ImportSource } from './ImportSource';
 
@@ -13,15 +12,12 @@ export function ImportScreen() {
     const [spreadsheet, setSpreadsheet] = useState(null);
     const objection = permissionObjection(community, me, 'invitePeople');
 
+    if (objection) return <RefusedScreen label="Bring your spreadsheet" parent="roster" objection={objection} />;
     if (spreadsheet) return <ImportPreview spreadsheet={spreadsheet} onStartOver={() => setSpreadsheet(null)} />;
     return (
         <DetailScreen label="Bring your spreadsheet" parent="roster">
             <Page>
-                {objection ? (
-                    <EmptyState icon="lock-closed-outline" title="Ask an organizer" text={objection} />
-                ) : (
-                    <ImportSource pasted={pasted} onPaste={setPasted} onRead={setSpreadsheet} />
-                )}
+                <ImportSource pasted={pasted} onPaste={setPasted} onRead={setSpreadsheet} />
             </Page>
         </DetailScreen>
     );

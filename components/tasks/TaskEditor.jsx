@@ -3,14 +3,13 @@ import { createTask, editTask, useTask } from '../../data/tasks';
 import { LIMITS } from '../../functions/domain/limits';
 import { permissionObjection } from '../../functions/domain/permissions';
 import { managingObjection, taskSchema } from '../../functions/domain/tasks';
-import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { DetailScreen, RefusedScreen, UnloadedScreen } from '../shell/DetailScreen';
 import { useExit } from '../shell/useExit';
 import { DraftNotice } from '../ui/DraftNotice';
 import { MarkdownField } from '../ui/MarkdownField';
 import { Page } from '../ui/Page';
 import { SwitchRow } from '../ui/Row';
 import { SelectField } from '../ui/SelectField';
-import { EmptyState } from '../ui/states';
 import { SubmitButton } from '../ui/SubmitButton';
 import { TextField } from '../ui/TextField';
 import { useForm } from '../ui/useForm';
@@ -56,21 +55,11 @@ function TaskEditor({ label, action, parent, task, draft, onSubmit }) {
     );
 }
 
-function NotAllowed({ label, objection }) {
-    return (
-        <DetailScreen label={label} parent="tasks">
-            <Page>
-                <EmptyState icon="lock-closed-outline" tone="soft" title="Ask an organizer" text={objection} />
-            </Page>
-        </DetailScreen>
-    );
-}
-
 export function NewTaskScreen({ groupId }) {
     const exit = useExit();
     const { community, me } = useMembership();
     const objection = permissionObjection(community, me, 'createTasks');
-    if (objection) return <NotAllowed label="New task" objection={objection} />;
+    if (objection) return <RefusedScreen parent="tasks" label="New task" objection={objection} />;
 
     async function create(input, requestId) {
         const { taskId } = await createTask({ ...input, requestId });
@@ -96,7 +85,7 @@ export function EditTaskScreen({ taskId }) {
     const page = `tasks/${taskId}`;
     if (!live.data) return <UnloadedScreen live={live} thing="task" parent="tasks" />;
     const objection = managingObjection(me, live.data);
-    if (objection) return <NotAllowed label="Edit task" objection={objection} />;
+    if (objection) return <RefusedScreen parent="tasks" label="Edit task" objection={objection} />;
 
     async function save(input) {
         await editTask(taskId, input);

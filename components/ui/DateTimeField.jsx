@@ -14,8 +14,8 @@ export function DateTimeField({ label, value, onChange, error, hint, dateOnly = 
     return (
         <Field label={label} error={error} hint={hint}>
             <View className="flex-row flex-wrap items-center gap-2.5">
-                <ClockBox {...box('date')} className="grow basis-40" />
-                {!dateOnly && <ClockBox {...box('time')} className="grow basis-28" />}
+                <ClockBox {...box('date')} className="grow basis-36" />
+                {!dateOnly && <ClockBox {...box('time')} className="grow basis-[6.75rem]" />}
                 {trailing}
             </View>
         </Field>

@@ -25,7 +25,7 @@ export function Text({ variant = 'body', tone = 'ink', level, className = '', ..
     const heading = level && { role: 'heading', 'aria-level': level };
     return (
         <NativeText
-            className={`${VARIANTS[variant]} ${TONES[tone].text} ${className}`}
+            className={`min-w-0 ${VARIANTS[variant]} ${TONES[tone].text} ${className}`}
             maxFontSizeMultiplier={MOST_GROWTH[variant]}
             {...heading}
             {...props}

@@ -4,9 +4,10 @@ import { createEvent } from '../../../data/events';
 import { useMembership } from '../../../data/membership';
 import { EVERYONE, isNobody, NOBODY, peopleIn } from '../../../functions/domain/audience';
 import { movedTo, PLAN_DEFAULTS, planOf, planSchema } from '../../../functions/domain/eventPlan';
+import { permissionObjection } from '../../../functions/domain/permissions';
 import { addDays, calendarDate, daysBetween, wallClockOf } from '../../../functions/domain/wallClock';
 import { countPeople, formatCount } from '../../../functions/domain/words';
-import { DetailScreen } from '../../shell/DetailScreen';
+import { DetailScreen, RefusedScreen } from '../../shell/DetailScreen';
 import { useExit } from '../../shell/useExit';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { useForm } from '../../ui/useForm';
@@ -59,8 +60,12 @@ function copyOf(event, today) {
 
 /** Plans an event: from nothing, on a `date`, for a group, or as a copy of another. */
 export function NewEventScreen({ date, groupId, copyId }) {
-    const { timeZone } = useMembership().community;
+    const { community, me } = useMembership();
+    const { timeZone } = community;
     const today = wallClockOf(useNow(), timeZone).date;
+    const objection = permissionObjection(community, me, 'createEvents');
+    if (objection) return <RefusedScreen label="New event" parent="events" objection={objection} />;
+
     const draft = `event/new/${copyId ?? groupId ?? date ?? ''}`;
     if (copyId)
         return (

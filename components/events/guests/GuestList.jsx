@@ -59,7 +59,7 @@ export function GuestList({ event, lists, header, now }) {
                                 placeholder="Search"
                                 value={query}
                                 onChange={setQuery}
-                                className="shrink grow basis-40"
+                                className="shrink grow basis-28"
                             />
                             {toChase > 0 && (
                                 <NudgeButton

@@ -1,7 +1,7 @@
 import { useIsDesk } from '../../../context/useIsDesk';
 import { useMembership } from '../../../data/membership';
 import { STATE_NAMES } from '../../../functions/domain/seats';
-import { dotted, plural } from '../../../functions/domain/words';
+import { dotted, excerpt, plural } from '../../../functions/domain/words';
 import { daysFrom, formatInstant } from '../../../utils/dates';
 import { MessageButton } from '../../chat/MessageButton';
 import { groupNamesOf, PersonRow } from '../../members/PersonRow';
@@ -24,7 +24,7 @@ export function GuestRow({ row: { person, seat }, note, position, namesList, now
             {namesList ? (
                 <Tag label={STATE_NAMES[state]} tone={STATE_TONES[state]} />
             ) : (
-                isDesk && seat && group && <Tag name={group.name} tone="plum" />
+                isDesk && seat && group && <Tag name={excerpt(group.name, 18)} tone="plum" />
             )}
         </>
     );
