@@ -10,13 +10,13 @@ import { noticeAbout } from './wording.js';
 const KEYS_PER_QUERY = 30;
 
 /** Stores the outcome of `reseatEvent`, and in the same commit tells those who moved up. Returns the seats' version. */
-export async function saveSeats(transaction, { communityId, event, ...change }) {
+export async function saveSeats(writer, { communityId, event, ...change }, precondition = { exists: true }) {
     const { movedUp, ...seating } = reseatEvent(event, change);
-    transaction.update(eventRef(communityId, event.id), seating);
+    writer.update(eventRef(communityId, event.id), seating, precondition);
     if (movedUp.length > 0) {
         const directory = change.directory ?? (await readDirectory(communityId));
         announce(
-            transaction,
+            writer,
             movedUp.map((number) => directory.numbered(number).id),
             {
                 ...noticeAbout(communityId, event, 'movedUp', seating.seatsVersion),

@@ -19,30 +19,37 @@ function answerOf(rsvp, member, event) {
     };
 }
 
-/** Folds the oldest pending answers into the event's seats. Resolves to whether there may be more. */
+/**
+ * Folds the oldest pending answers into the event's seats, and resolves to whether there may be more. A transaction
+ * would hold up everyone who is answering, so each write instead requires that its document has not changed.
+ */
 async function settleBatch({ communityId, eventId, now }, size) {
     const oldestPending = collectionOf(communityId, 'rsvps')
         .where('eventId', '==', eventId)
         .where('pending', '==', true)
         .orderBy('updatedAt');
-    // Read outside the transaction, which would otherwise hold up everyone who is answering at this moment.
-    const { docs: rsvps } = await oldestPending.limit(size).get();
-    if (rsvps.length === 0) return false;
+    const [stored, { docs: rsvps }] = await Promise.all([
+        eventRef(communityId, eventId).get(),
+        oldestPending.limit(size).get(),
+    ]);
+    const event = recordOf(stored);
+    if (!event || rsvps.length === 0) return false;
 
-    await db.runTransaction(async (transaction) => {
-        const memberRefs = rsvps.map((rsvp) => memberRef(communityId, rsvp.get('userId')));
-        const [event, ...members] = await readEach([eventRef(communityId, eventId), ...memberRefs], transaction);
-        if (!event) return rsvps.forEach((rsvp) => transaction.delete(rsvp.ref));
+    const members = await readEach(rsvps.map((rsvp) => memberRef(communityId, rsvp.get('userId'))));
+    const isInvited = invitedTo(event);
+    const answers = members.flatMap((member, index) =>
+        member && isInvited(member) ? [answerOf(rsvps[index], member, event)] : [],
+    );
 
-        const isInvited = invitedTo(event);
-        const answers = members.flatMap((member, index) =>
-            member && isInvited(member) ? [answerOf(rsvps[index], member, event)] : [],
-        );
-        const settledIn = await saveSeats(transaction, { communityId, event, answers, now });
-        for (const { ref, updateTime } of rsvps) {
-            transaction.update(ref, { pending: false, settledIn }, { lastUpdateTime: updateTime });
-        }
-    });
+    const batch = db.batch();
+    const settledIn = await saveSeats(
+        batch,
+        { communityId, event, answers, now },
+        { lastUpdateTime: stored.updateTime },
+    );
+    for (const { ref, updateTime } of rsvps)
+        batch.update(ref, { pending: false, settledIn }, { lastUpdateTime: updateTime });
+    await batch.commit();
     return rsvps.length === size;
 }
 
@@ -53,7 +60,7 @@ async function settleAll(target) {
             more = await settleBatch(target, size);
             size = BATCH_SIZE;
         } catch (error) {
-            // An answer was changed, or settled elsewhere, since it was read. Fewer at a time are less likely to be.
+            // Something changed since it was read, which is less likely with fewer answers at a time.
             if (error.code !== GrpcStatus.FAILED_PRECONDITION || size === 1) throw error;
             size = Math.ceil(size / 2);
         }
