@@ -1,5 +1,6 @@
 // `npm run screenshots -- [scene names]` pictures the sample community on phone and desk, light and dark.
 import { readdirSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { LOCAL_FOLDER } from '../runner/emulators.mjs';
 import { runUntilDone } from '../runner/lifetime.mjs';
@@ -7,6 +8,13 @@ import { openStage } from '../runner/stage.mjs';
 import { DEVICES, originOf, signIn } from '../runner/visitors.mjs';
 
 const OUTPUT = path.join(LOCAL_FOLDER, 'screenshots');
+const IN_README = [
+    'event-page-desk-light',
+    'home-volunteer-phone-light',
+    'event-page-phone-dark',
+    'task-phone-light',
+    'chat-thread-phone-dark',
+];
 const SETTLE = 700;
 
 /** A scene is `{ name, as, at, act }`: who looks (null for nobody), at which address, after doing what on the page. */
@@ -22,11 +30,14 @@ async function picture(page, { name, at, act }, device, sample) {
     await page.goto(at.startsWith('/') ? at : `/c/${sample.communityId}/${at}`);
     await page.getByRole('heading').first().waitFor();
     await act?.(page, sample);
+    await page.mouse.move(0, 0);
     await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
     for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE);
-        await page.screenshot({ path: path.join(OUTPUT, `${name}-${device}-${colorScheme}.png`) });
+        const title = `${name}-${device}-${colorScheme}`;
+        const png = await page.screenshot({ path: path.join(OUTPUT, `${title}.png`) });
+        if (IN_README.includes(title)) await writeFile(`docs/images/${title}.png`, png);
     }
 }
 

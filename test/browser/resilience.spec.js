@@ -84,3 +84,18 @@ test('a member of 100 groups sees the events of all of them, page after page', a
     }).toPass();
     await busy.sees('31 coming up');
 });
+
+test('a list keeps its place, and reads no further, while a screen covers it', async ({ world, onPhone }) => {
+    await planEvent(world, { repeat: repeating(40) });
+    await planEvent(world, { title: 'Open day', ...on(addDays(TUESDAY, 29)) });
+    const vera = await onPhone(world.vera, world.href('events'));
+    await vera.sees('25+ coming up');
+    await vera.page.mouse.move(200, 400);
+    await vera.page.mouse.wheel(0, 800);
+    await expect(vera.link(/Open day/)).toBeInViewport();
+    await vera.link(/Open day/).click();
+    await vera.sees('Are you coming?');
+    await vera.press('Back');
+    await expect(vera.link(/Open day/)).toBeInViewport();
+    await vera.sees('25+ coming up');
+});
