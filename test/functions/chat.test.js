@@ -69,7 +69,7 @@ test('a channel message writes its summary and nothing else, for 5 members or 50
 
         const queries = [
             ...(await communityRef(world.id).listCollections()),
-            db.collectionGroup('notifications').where('communityId', '==', world.id),
+            ...(await world.readAll('members')).map(({ id }) => db.collection(`users/${id}/notifications`)),
         ];
         const documents = (await Promise.all(queries.map((query) => query.select().get()))).flatMap(({ docs }) => docs);
         const written = documents.filter(({ updateTime }) => updateTime > sentAt).map(({ ref }) => ref.path);
