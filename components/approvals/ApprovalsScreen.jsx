@@ -1,10 +1,10 @@
-import { useGlobalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useNow } from '../../context/useNow';
 import { useRequests, useWaitingRequests } from '../../data/approvals';
 import { useMembership } from '../../data/membership';
 import { hrefTo } from '../../data/session';
 import { TopScreen } from '../shell/TopScreen';
+import { useOpenId } from '../shell/useOpenId';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
 import { List } from '../ui/List';
@@ -32,7 +32,7 @@ function waitingFirst(requests, waiting = []) {
 export function ApprovalsScreen() {
     const { me } = useMembership();
     const now = useNow();
-    const openId = useGlobalSearchParams().request;
+    const openId = useOpenId();
     const [filter, setFilter] = useState('all');
     const waiting = useWaitingRequests();
     const requests = useRequests({ requesterId: filter === 'mine' ? me.id : null });

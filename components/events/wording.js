@@ -1,5 +1,5 @@
 import { wallClockOf, zoneCity } from '../../functions/domain/wallClock';
-import { daysFrom, deviceZone, formatInstant } from '../../utils/dates';
+import { daysFrom, formatInstant } from '../../utils/dates';
 
 const DAYS_NAMED_BY_WEEKDAY = 6;
 
@@ -7,10 +7,11 @@ const DAYS_NAMED_BY_WEEKDAY = 6;
 export const daysOf = ({ startsAt, endsAt, timeZone }) =>
     [startsAt, endsAt - 1].map((instant) => wallClockOf(instant, timeZone).date);
 
-const spansDays = (event) => new Set(daysOf(event)).size > 1;
+const spansDays = ({ startsAt, endsAt, timeZone }) =>
+    formatInstant(startsAt, 'day', timeZone) !== formatInstant(endsAt - 1, 'day', timeZone);
 
 const isElsewhere = ({ startsAt, timeZone, allDay }) =>
-    !allDay && formatInstant(startsAt, 'dayTime', timeZone) !== formatInstant(startsAt, 'dayTime', deviceZone());
+    !allDay && formatInstant(startsAt, 'dayTime', timeZone) !== formatInstant(startsAt, 'dayTime');
 
 export function describeDays(event) {
     const { startsAt, endsAt, timeZone } = event;
@@ -21,12 +22,12 @@ export function describeDays(event) {
 /** The event's own hours, naming its zone where the viewer's clock differs. */
 export function describeHours(event) {
     const { startsAt, endsAt, timeZone } = event;
-    if (event.allDay)
-        return spansDays(event) ? `All day, until ${formatInstant(endsAt - 1, 'day', timeZone)}` : 'All day';
+    const isLong = spansDays(event);
+    if (event.allDay) return isLong ? `All day, until ${formatInstant(endsAt - 1, 'day', timeZone)}` : 'All day';
     const from = formatInstant(startsAt, 'time', timeZone);
-    const to = formatInstant(endsAt, spansDays(event) ? 'dayTime' : 'time', timeZone);
+    const to = formatInstant(endsAt, isLong ? 'dayTime' : 'time', timeZone);
     const dayPeriod = from.match(/\s\D+$/)?.[0];
-    const range = `${dayPeriod && !spansDays(event) && to.endsWith(dayPeriod) ? from.replace(dayPeriod, '') : from} – ${to}`;
+    const range = `${dayPeriod && !isLong && to.endsWith(dayPeriod) ? from.replace(dayPeriod, '') : from} – ${to}`;
     return isElsewhere(event) ? `${range} ${zoneCity(timeZone)} time` : range;
 }
 

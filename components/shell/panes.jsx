@@ -1,3 +1,4 @@
+import { useGlobalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { useIsDesk } from '../../context/useIsDesk';
 import { deferred } from '../ui/deferred';
@@ -6,11 +7,13 @@ import { EmptyState } from '../ui/states';
 import { PageTitle } from './PageTitle';
 import { useCurrentSection } from './sections';
 import { InPaneContext } from './TopScreen';
+import { OpenIdContext } from './useOpenId';
 
-/** The sections whose list stays beside their other screens at a desk. */
+/** The sections whose list stays beside their other screens at a desk. `param` holds the open item's id. */
 const PANES = {
     events: {
         name: 'Events',
+        param: 'event',
         Screen: deferred(() => import('../events/screens'), 'EventsScreen'),
         prompt: {
             icon: 'calendar-outline',
@@ -21,6 +24,7 @@ const PANES = {
     },
     tasks: {
         name: 'Tasks',
+        param: 'task',
         Screen: deferred(() => import('../tasks/screens'), 'TasksScreen'),
         prompt: {
             icon: 'checkbox-outline',
@@ -31,6 +35,7 @@ const PANES = {
     },
     chat: {
         name: 'Chat',
+        param: 'thread',
         Screen: deferred(() => import('../chat/screens'), 'ThreadsScreen'),
         prompt: {
             icon: 'chatbubbles-outline',
@@ -41,6 +46,7 @@ const PANES = {
     },
     approvals: {
         name: 'Approvals',
+        param: 'request',
         Screen: deferred(() => import('../approvals/screens'), 'ApprovalsScreen'),
         prompt: {
             icon: 'shield-checkmark-outline',
@@ -53,11 +59,14 @@ const PANES = {
 
 export function ListPane() {
     const pane = PANES[useCurrentSection()];
+    const params = useGlobalSearchParams();
     if (!pane) return null;
     return (
         <View className="w-[36%] min-w-[384px] max-w-[420px] border-r border-line">
             <InPaneContext value>
-                <pane.Screen />
+                <OpenIdContext value={params[pane.param]}>
+                    <pane.Screen />
+                </OpenIdContext>
             </InPaneContext>
         </View>
     );
