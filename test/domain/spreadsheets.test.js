@@ -63,6 +63,19 @@ for (const [habit, file] of Object.entries(AS_PEOPLE_SAVE_IT)) {
     });
 }
 
+test('every letter of Windows-1252 stays itself, however short the list', async () => {
+    const names = [
+        ['\xde\xf3r\xf0ur \xddmir', 'Þórður Ýmir'],
+        ['\x8aime O\x92Neill', 'Šime O’Neill'],
+        ['S\xf8ren Pe\xf1a', 'Søren Peña'],
+        ['H\xe9l\xe8ne C\x9cur', 'Hélène Cœur'],
+    ];
+    for (const [saved, name] of names) {
+        const file = Buffer.from(`Name;E-mail\n${saved};a@example.org`, 'latin1');
+        assert.deepEqual(await peopleIn(file), [[name, 'a@example.org', '']]);
+    }
+});
+
 test('the exports of address books and mailing tools are understood', async () => {
     const files = [
         'First Name,Last Name,Phonetic First Name,Labels,E-mail 1 - Label,E-mail 1 - Value\nPat,Quinn,Pet,Drivers ::: * myContacts,* Home,pat@example.org ::: old@example.org',
