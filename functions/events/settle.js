@@ -6,7 +6,7 @@ import { memberRef } from '../members/membership.js';
 import { saveSeats } from './places.js';
 import { eventRef } from './refs.js';
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 500;
 
 function answerOf(rsvp, member, event) {
     const { answer, guests, updatedAt, enteredBy } = recordOf(rsvp);

@@ -89,7 +89,7 @@ test('guests count, and leave with their host', async () => {
 test('a rush of answers, delivered all at once and twice, is seated exactly and in order', async () => {
     const { id: communityId, event } = await arrange({ capacity: 50 });
     const crowd = await createPeople(
-        Array.from({ length: 450 }, (_, turn) => ({ name: `P${turn}`, email: uniqueEmail() })),
+        Array.from({ length: 1100 }, (_, turn) => ({ name: `P${turn}`, email: uniqueEmail() })),
     );
     await enrol(communityId, [...crowd].reverse());
     await writeAnswers(
