@@ -52,14 +52,7 @@ export function useEventsBetween(from, to, whose) {
     return { ...live, data: live.data && [...live.data].sort(byStart) };
 }
 
-/** One event. The agenda's copy of it shows at once, and offline. */
-export function useOneEvent(eventId, now) {
-    const live = useLive({ path: inCommunity('events', eventId) });
-    const listed = useUpcomingEvents(now);
-    const fromList = listed.data?.find((event) => event.id === eventId);
-    const listKnowsBetter = !live.confirmed && (listed.confirmed || !live.data);
-    return fromList && listKnowsBetter ? { ...live, data: fromList, confirmed: listed.confirmed } : live;
-}
+export const useOneEvent = (eventId) => useLive({ path: inCommunity('events', eventId) });
 
 /** The dates of an event's series that I can read; just the event if it has none. */
 export function useSeries(event) {

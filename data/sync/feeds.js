@@ -1,5 +1,6 @@
 import { listen } from './listen';
 import { openSavedCopies } from './savedCopies';
+import { idOf, isDocument, parentOf } from './source';
 
 // A listener outlives its screen briefly, so that going back reads nothing again.
 const LINGER = 30_000;
@@ -11,9 +12,14 @@ export const WAITING = { data: undefined, problem: null, confirmed: false };
 const feeds = new Map();
 let copies = null;
 
-/** The shared, live state of one source: its saved copy first, then whatever the server says. */
+/** A document as one of the open lists has it from the server. */
+const findListed = (path) =>
+    [...feeds.values()]
+        .flatMap(({ source, state }) => (source.path === parentOf(path) && state.confirmed && state.data) || [])
+        .find(({ id }) => id === idOf(path));
+
+/** The shared, live state of one source: what the device has of it first, then whatever the server says. */
 class Feed {
-    state = WAITING;
     #watchers = new Set();
     #stopListening = null;
     #idleTimer = null;
@@ -22,6 +28,7 @@ class Feed {
         this.key = key;
         this.source = source;
         this.copyKey = source.keepAs ?? key;
+        this.state = { ...WAITING, data: isDocument(source) ? findListed(source.path) : undefined };
         this.#closeWhenIdle();
     }
 
@@ -64,16 +71,22 @@ class Feed {
             (result) => this.#receive(result),
             (error) => this.#fail(error),
         );
-        const saved = await copies?.load(this.copyKey);
+        const saved = this.state.data === undefined && (await copies?.load(this.copyKey));
         if (saved) this.prime(saved.data);
+    }
+
+    async #makeDoOffline() {
+        const saved = isDocument(this.source) && (await copies?.findDocument(this.source.path));
+        if (saved) this.prime(saved);
+        else if (this.state.data === undefined && !this.state.problem)
+            this.#publish({ ...WAITING, problem: 'offline' });
     }
 
     #receive({ data, isFull, fromCache, hasPendingWrites }) {
         if (fromCache && !this.state.confirmed) {
             // Firestore's cache starts empty and holds only scraps until the server has answered once.
-            if (this.state.data !== undefined) return;
-            const hasSome = data !== null && data.length !== 0;
-            this.#publish(hasSome ? { ...WAITING, data } : { ...WAITING, problem: 'offline' });
+            if (data === null || data.length === 0) this.#makeDoOffline();
+            else if (this.state.data === undefined) this.prime(data);
             return;
         }
         this.#publish({ data, isFull, problem: null, confirmed: true });

@@ -1,8 +1,5 @@
-import { arrange, isDocument, matches } from './source';
+import { arrange, idOf, isDocument, matches, parentOf } from './source';
 import { resolveValues } from './values';
-
-const parentOf = (path) => path.slice(0, path.lastIndexOf('/'));
-const lastOf = (path) => path.slice(path.lastIndexOf('/') + 1);
 
 export function concerns(source, { write, status }) {
     if (!write || status === 'refused' || status === 'stale') return false;
@@ -13,7 +10,7 @@ export function concerns(source, { write, status }) {
 function applyEntry(record, { write, queuedAt }) {
     if (write.mode === 'delete' || (write.mode === 'update' && !record)) return null;
     const fields = resolveValues(write.data, { serverTime: () => queuedAt, instant: (millis) => millis });
-    return { ...record, ...fields, id: lastOf(write.path), sending: true };
+    return { ...record, ...fields, id: idOf(write.path), sending: true };
 }
 
 /** A source's data as it will be once these outbox entries have landed. What they touch has `sending: true`. */
@@ -23,7 +20,7 @@ export function layOver(source, data, entries) {
 
     const rows = new Map(data?.map((row) => [row.id, row]));
     for (const entry of entries) {
-        const id = lastOf(entry.write.path);
+        const id = idOf(entry.write.path);
         const row = applyEntry(rows.get(id), entry);
         if (row && matches(source, row)) rows.set(id, row);
         else rows.delete(id);

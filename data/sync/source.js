@@ -12,6 +12,10 @@ import { orderBy, uniqBy } from 'es-toolkit/array';
  */
 export const isDocument = (source) => source.path.split('/').length % 2 === 0;
 
+export const parentOf = (path) => path.slice(0, path.lastIndexOf('/'));
+
+export const idOf = (path) => path.slice(path.lastIndexOf('/') + 1);
+
 const OPERATORS = {
     '==': (field, value) => field === value,
     '!=': (field, value) => field !== value,
