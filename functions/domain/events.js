@@ -14,6 +14,7 @@ export const UPDATE_AUDIENCES = [
     { value: 'coming', label: 'Going and Maybe', states: ['going', 'maybe'] },
     { value: 'going', label: 'Going', states: ['going'] },
     { value: 'maybe', label: 'Maybe', states: ['maybe'] },
+    { value: 'waiting', label: 'Waiting', states: ['waiting'] },
     { value: 'invited', label: 'Everyone invited', states: ['going', 'maybe', 'no', 'waiting', 'noReply'] },
 ];
 

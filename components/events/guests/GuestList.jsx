@@ -11,6 +11,7 @@ import { Chips } from '../../ui/Chips';
 import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { EmptyState, NoMatches } from '../../ui/states';
+import { Text } from '../../ui/Text';
 import { SearchBox } from '../../ui/TextField';
 import { AnswerForSheet } from './AnswerForSheet';
 import { exportGuests } from './exportGuests';
@@ -77,6 +78,11 @@ export function GuestList({ event, lists, header, now }) {
                                 />
                             )}
                         </View>
+                        {entersAnswers && rows.length > 0 && (
+                            <Text variant="small" tone="soft">
+                                Choose a name to answer for that person.
+                            </Text>
+                        )}
                     </>
                 }
                 empty={
@@ -87,12 +93,13 @@ export function GuestList({ event, lists, header, now }) {
                             icon="people-outline"
                             tone="plum"
                             title="Nobody on this list"
-                            text="Names show here as the answers arrive."
+                            text={answerObjection(event, now) ?? 'Names show here as the answers arrive.'}
                         />
                     )
                 }
                 renderItem={(row) => (
                     <GuestRow
+                        event={event}
                         row={row}
                         note={notes.get(row.id)}
                         position={row.seat?.state === 'waiting' && lists.waiting.indexOf(row) + 1}

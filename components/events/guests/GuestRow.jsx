@@ -13,11 +13,13 @@ function describeOrigin({ enteredBy, answeredAt }, note, directory, now) {
     return note || `Answered ${['today', 'yesterday'][daysFrom(answeredAt, now)] ?? formatInstant(answeredAt, 'day')}`;
 }
 
-export function GuestRow({ row: { person, seat }, note, position, namesList, now, onPress }) {
+export function GuestRow({ event, row: { person, seat }, note, position, namesList, now, onPress }) {
     const { directory, groups } = useMembership();
     const isDesk = useIsDesk();
     const state = seat?.state ?? 'noReply';
-    const [group] = groups.among(person.groupIds);
+    // Where one group is invited, its name would be on every row.
+    const sharedId = event.invitedGroupIds.length === 1 && event.invitedGroupIds[0];
+    const group = groups.among(person.groupIds).find(({ id }) => id !== sharedId);
     const tags = (
         <>
             {seat?.guests > 0 && <Tag label={`+ ${plural(seat.guests, 'guest')}`} tone="good" />}
