@@ -31,6 +31,6 @@ export function reachLists(itemType, { assigneeIds = [] }, { seen, unseen, repli
     return lists.filter(Boolean).map(({ people, ...list }) => ({
         ...list,
         count: people.length,
-        people: partition(people, (person) => assigned.has(person.id)).flat(),
+        people: assigned.size > 0 ? partition(people, (person) => assigned.has(person.id)).flat() : people,
     }));
 }

@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { use } from 'react';
+import { use, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Boundary } from './Boundary';
 import { Notice } from './Notice';
@@ -7,6 +7,7 @@ import { Column, PageContext } from './Page';
 import { Unloaded } from './states';
 
 const NO_ROWS = [];
+const FIRST_ROWS = 60;
 const FILL = { flex: 1, minHeight: 0 };
 
 // In a browser the list would pass this on to an element.
@@ -24,10 +25,14 @@ const Item = ({ render, item, index }) => render(item, index);
  */
 export function List({ live, data = live?.data, header, footer, empty, renderItem, cards = false, ...props }) {
     const { masthead, bottomSpace } = use(PageContext);
+    // The list works out a place for every row that it is given, so the first screenful does not wait for thousands.
+    const [isShown, setShown] = useState(false);
+    const holdsBack = !isShown && !props.initialScrollAtEnd && data?.length > FIRST_ROWS;
     return (
         <LegendList
             style={FILL}
-            data={data ?? NO_ROWS}
+            data={holdsBack ? data.slice(0, FIRST_ROWS) : (data ?? NO_ROWS)}
+            onLoad={() => requestAnimationFrame(() => setShown(true))}
             extraData={renderItem}
             keyExtractor={idOf}
             recycleItems={false}

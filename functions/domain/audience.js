@@ -30,4 +30,5 @@ export function addressedBy({ everyone, groupIds, userIds }) {
         (everyone || named.has(person.id) || person.groupIds.some((groupId) => named.has(groupId)));
 }
 
-export const peopleIn = (audience, directory) => directory.active.filter(addressedBy(audience));
+export const peopleIn = (audience, directory) =>
+    audience.everyone ? directory.active : directory.active.filter(addressedBy(audience));

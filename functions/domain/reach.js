@@ -5,12 +5,13 @@ import { seatsOf } from './seats.js';
 export const RECEIPTS_PER_CALL = 50;
 
 const WORD_SIZE = 32;
+const MASKS = Array.from({ length: WORD_SIZE }, (_, bit) => 2 ** bit);
 
 /** Authors choose the ids of their posts, so an id alone could name another kind of item. */
 export const reachIdOf = ({ itemType, itemId }) => `${itemType}_${itemId}`;
 
 /** An item's `seen` holds one bit for each member number, which keeps 5,000 people within 157 integers. */
-export const bitOf = ({ number }) => ({ word: Math.floor(number / WORD_SIZE), mask: 2 ** (number % WORD_SIZE) });
+export const bitOf = ({ number }) => ({ word: Math.floor(number / WORD_SIZE), mask: MASKS[number % WORD_SIZE] });
 
 /**
  * Today's audience of an item, and its parts `seen` and `unseen`. `record` is its reach document, or null. Whoever has
