@@ -181,10 +181,12 @@ service cloud.firestore {
                 allow get: if isOrganizer() && may('invitePeople');
             }
 
-            // How far I have read the inbox or a thread, and whether I have muted it. Reading never moves back.
+            // How far I have read the inbox or a thread, which later notifications I have opened, and whether I have
+            // muted the thread. Reading never moves back.
             match /members/{userId}/markers/{markerId} {
                 allow read: if owns(userId);
-                allow create, update: if owns(userId) && incoming().keys().hasOnly(['readAt', 'muted'])
+                allow create, update: if owns(userId) && incoming().keys().hasOnly(['readAt', 'openedIds', 'muted'])
+                    && isList(incoming().get('openedIds', []), 100)
                     && incoming().get('readAt', request.time) is timestamp && incoming().get('muted', false) is bool
                     && (resource == null || !('readAt' in resource.data) || incoming().readAt >= resource.data.readAt);
             }

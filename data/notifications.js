@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { badgeOf, isSettledBy, isUnread } from '../functions/domain/notifications';
 import { currentCommunityId, inAccount, inCommunity, myId } from './session';
 import { enqueue } from './sync/outbox';
 import { useLive } from './sync/useLive';
@@ -8,24 +10,37 @@ const PAGE_SIZE = 20;
 
 const markerPath = () => inCommunity('members', myId(), 'markers', 'inbox');
 
-/** My notifications in the open community, newest first, with `readAt`: how far I have read. */
+const mark = (data) => enqueue({ write: { mode: 'merge', path: markerPath(), data } });
+
+/** My notifications in the open community, newest first, with the `marker` of what I have read; see `isUnread`. */
 export function useInbox() {
-    const marker = useLive({ path: markerPath() });
+    const stored = useLive({ path: markerPath() });
     const pages = usePages({
         path: inAccount('notifications'),
         where: [['communityId', '==', currentCommunityId()]],
         orderBy: [['createdAt', 'desc']],
         limit: PAGE_SIZE,
     });
-    return marker.data === undefined ? marker : { ...pages, readAt: marker.data?.readAt ?? 0 };
+    return stored.data === undefined ? stored : { ...pages, marker: { readAt: 0, openedIds: [], ...stored.data } };
 }
 
-/** The inbox's badge: a number, or "20+" when the whole first page is unread. */
-export function useInboxBadge() {
-    const { data = [], readAt } = useInbox();
-    const unread = data.filter((notification) => notification.createdAt > readAt).length;
-    return unread === PAGE_SIZE ? `${PAGE_SIZE}+` : unread;
-}
+export const useInboxBadge = () => badgeOf(useInbox());
 
-export const markInboxRead = (upTo) =>
-    enqueue({ write: { mode: 'merge', path: markerPath(), data: { readAt: timeAt(upTo) } } });
+export const markInboxRead = (upTo) => mark({ readAt: timeAt(upTo) });
+
+/** Marks as read what the open screen, at `path`, makes it needless to be told. */
+export function useSettling(path) {
+    const { data = [], marker } = useInbox();
+    const isSettled = (notification) => isSettledBy(notification, path) && isUnread(notification, marker);
+    // Only the first page's ids are kept, so the marker stays small. They are joined so that equal lists compare equal.
+    const openedIds =
+        data.some(isSettled) &&
+        data
+            .slice(0, PAGE_SIZE)
+            .filter((notification) => isSettled(notification) || marker.openedIds.includes(notification.id))
+            .map(({ id }) => id)
+            .join();
+    useEffect(() => {
+        if (openedIds) mark({ openedIds: openedIds.split(',') });
+    }, [openedIds]);
+}

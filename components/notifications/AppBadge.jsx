@@ -1,9 +1,15 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { useInboxBadge } from '../../data/notifications';
+import { useInboxBadge, useSettling } from '../../data/notifications';
+import { hrefTo } from '../../data/session';
 import { setAppBadge } from '../../utils/localNotifications';
+import { useIsInFront } from '../ui/useIsInFront';
 
-/** Repeats the inbox's badge on the app's icon. */
+/** Takes what is being looked at off the inbox's badge, and repeats that badge on the app's icon. */
 export function AppBadge() {
+    const path = usePathname().replace(`${hrefTo()}/`, '');
+    useSettling(useIsInFront() && path);
+
     const unread = parseInt(useInboxBadge(), 10);
     useEffect(() => {
         setAppBadge(unread);

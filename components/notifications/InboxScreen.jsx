@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useNow } from '../../context/useNow';
 import { markInboxRead, useInbox } from '../../data/notifications';
+import { badgeOf, inboxRowsOf } from '../../functions/domain/notifications';
 import { TopScreen } from '../shell/TopScreen';
 import { List } from '../ui/List';
 import { EmptyState } from '../ui/states';
@@ -12,19 +13,19 @@ export function InboxScreen() {
     const inbox = useInbox();
     const isFocused = useIsFocused();
     const now = useNow();
-    const { readAt } = inbox;
+    const readAt = inbox.marker?.readAt;
     const newestAt = inbox.data?.[0]?.createdAt;
 
     // Opening the inbox clears the badge, while what was new stays marked for this visit.
-    const [readBefore, setReadBefore] = useState(readAt);
-    if (readBefore === undefined && readAt !== undefined) setReadBefore(readAt);
+    const [marker, setMarker] = useState(inbox.marker);
+    if (!marker && inbox.marker) setMarker(inbox.marker);
 
     useEffect(() => {
         if (isFocused && newestAt > readAt) markInboxRead(newestAt);
     }, [isFocused, newestAt, readAt]);
 
-    const isNew = (notification) => notification.createdAt > readBefore;
-    const newCount = inbox.data?.filter(isNew).length;
+    const rows = marker && inbox.data && inboxRowsOf(inbox.data, marker);
+    const newCount = rows && badgeOf({ ...inbox, marker });
     return (
         <TopScreen
             section="notifications"
@@ -33,11 +34,9 @@ export function InboxScreen() {
             headline="Your inbox"
         >
             <List
-                live={inbox}
+                live={{ ...inbox, data: rows }}
                 header={<PushOffer />}
-                renderItem={(notification) => (
-                    <NotificationRow notification={notification} isNew={isNew(notification)} now={now} />
-                )}
+                renderItem={(row) => <NotificationRow row={row} now={now} />}
                 empty={
                     <EmptyState
                         icon="notifications-outline"

@@ -114,6 +114,8 @@ test('a read marker is its owner’s, and never moves back', async () => {
     assert.deepEqual(await whoCan(setting(marker, { readAt: new Date(2000), muted: true })), ['owner']);
     assert.deepEqual(await whoCan(reading(marker)), ['owner']);
     assert.equal(await can('owner', updating(marker, { muted: false })), true);
+    assert.equal(await can('owner', updating(marker, { openedIds: ['one'] })), true);
+    assert.equal(await can('owner', updating(marker, { openedIds: Array(101).fill('one') })), false);
     assert.equal(await can('owner', updating(marker, { plan: 'pro' })), false);
     assert.equal(await can('owner', updating(marker, { readAt: new Date(1000) })), false);
 });

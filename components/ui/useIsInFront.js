@@ -1,0 +1,9 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribe(onChange) {
+    const subscription = AppState.addEventListener('change', onChange);
+    return () => subscription.remove();
+}
+
+export const useIsInFront = () => useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
