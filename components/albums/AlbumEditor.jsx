@@ -36,11 +36,11 @@ export function AlbumEditor({ album, groupId = null, onClose }) {
         >
             <DraftNotice form={form} />
             <TextField label="Title" limit={LIMITS.title} onSubmit={form.submit} {...form.field('title')} />
-            {!album && (
+            {!album && (reachableGroups.length > 0 || form.values.groupId !== null) && (
                 <SelectField
                     label="Shared with"
                     icon="people-outline"
-                    hint="They and the organizers can see it and add photos."
+                    hint={`${form.values.groupId ? 'The group and the organizers' : 'Every member'} can see it and add photos.`}
                     options={audiences}
                     {...form.field('groupId')}
                 />

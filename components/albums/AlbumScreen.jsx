@@ -75,7 +75,8 @@ function OpenAlbum({ album, photos }) {
         >
             <Grid
                 live={photos}
-                columns={isDesk ? 5 : 3}
+                cellWidth={118}
+                mostColumns={5}
                 rowClassName="gap-1 pb-1"
                 estimatedItemSize={isDesk ? 212 : 121}
                 header={<AlbumHeader album={album} total={total} />}

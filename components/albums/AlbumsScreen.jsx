@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useIsDesk } from '../../context/useIsDesk';
 import { useAlbums } from '../../data/albums';
 import { useMembership } from '../../data/membership';
 import { hasMediaStore } from '../../data/photos';
@@ -8,10 +7,12 @@ import { NO_MEDIA_STORE } from '../photos/NoPhotos';
 import { TopScreen } from '../shell/TopScreen';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/states';
+import { textScale } from '../ui/textScale';
 import { AlbumCard } from './AlbumCard';
 import { AlbumEditor } from './AlbumEditor';
 import { Grid } from './Grid';
 
+const CARD_WIDTH = 150;
 const ALL_MINE = [{ value: null, label: 'All shared with me' }];
 
 /** The `create` action, for those who may, and the `editor` that it opens. */
@@ -34,6 +35,8 @@ function AlbumGrid({ create, ...grid }) {
     return (
         <Grid
             cards
+            cellWidth={CARD_WIDTH * textScale()}
+            mostColumns={3}
             rowClassName="gap-3"
             estimatedItemSize={250}
             empty={empty}
@@ -50,7 +53,6 @@ export function AlbumsScreen() {
     const groupId = group?.id ?? null;
     const albums = useAlbums(groupId);
     const { create, editor } = useNewAlbum(groupId);
-    const isDesk = useIsDesk();
     return (
         <TopScreen
             wide
@@ -61,7 +63,7 @@ export function AlbumsScreen() {
             actions={<GroupFilter groups={reachableGroups} wider={ALL_MINE} value={groupId} onChange={setChosenId} />}
             create={create}
         >
-            <AlbumGrid live={albums} columns={isDesk ? 3 : 2} create={create} />
+            <AlbumGrid live={albums} create={create} />
             {editor}
         </TopScreen>
     );
@@ -70,7 +72,6 @@ export function AlbumsScreen() {
 export function AlbumsTab({ group, header }) {
     const albums = useAlbums(group.id);
     const { create, editor } = useNewAlbum(group.id);
-    const isDesk = useIsDesk();
     const headerWithCreate = (
         <>
             {header}
@@ -81,7 +82,7 @@ export function AlbumsTab({ group, header }) {
     );
     return (
         <>
-            <AlbumGrid live={albums} columns={isDesk ? 3 : 2} create={create} header={headerWithCreate} />
+            <AlbumGrid live={albums} create={create} header={headerWithCreate} />
             {editor}
         </>
     );

@@ -1,9 +1,10 @@
 import { chunk } from 'es-toolkit/array';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { List } from '../ui/List';
 
-/** A `List` whose items stand `columns` abreast. `rowClassName` spaces them. */
-export function Grid({ live, columns, rowClassName, renderCell, ...list }) {
+/** A `List` with as many items abreast as get `cellWidth` each, up to `mostColumns`. `rowClassName` spaces them. */
+export function Grid({ live, cellWidth, mostColumns, rowClassName, renderCell, ...list }) {
+    const columns = Math.min(mostColumns, Math.floor(useWindowDimensions().width / cellWidth)) || 1;
     const rows = live.data && chunk(live.data, columns).map((items, row) => ({ id: String(row), items }));
     const renderRow = ({ items }, row) => (
         <View className={`flex-row ${rowClassName}`}>

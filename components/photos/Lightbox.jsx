@@ -85,7 +85,7 @@ export function Lightbox({ photos, index, total = photos.length, caption, action
                 />
                 <View className="mx-auto min-h-[60px] w-full max-w-lg flex-row items-center gap-2 p-2">
                     {arrow(-1, 'chevron-back', 'Previous photo')}
-                    <Text variant="small" tone="white" numberOfLines={2} className="flex-1 text-center">
+                    <Text variant="small" tone="white" numberOfLines={2} inBar className="flex-1 text-center">
                         {caption}
                     </Text>
                     {arrow(1, 'chevron-forward', 'Next photo')}

@@ -1,7 +1,7 @@
 import { useNow } from '../../context/useNow';
 import { REMINDERS } from '../../functions/domain/tasks';
+import { TextButton } from '../ui/Button';
 import { DateTimeField } from '../ui/DateTimeField';
-import { IconButton } from '../ui/IconButton';
 import { SelectField } from '../ui/SelectField';
 import { hasDueDate, inputOf, NO_DUE_DATE } from './taskValues';
 
@@ -16,9 +16,7 @@ export function DueFields({ form }) {
     const now = useNow();
     const isDated = hasDueDate(form.values);
     const setDue = (due) => form.set({ due: isDated ? due : { ...due, time: due.time || USUAL_TIME } });
-    const clear = (
-        <IconButton icon="close" label="Remove the due date" look="bare" onPress={() => setDue(NO_DUE_DATE)} />
-    );
+    const clear = <TextButton title="Remove due date" className="-my-3.5" onPress={() => setDue(NO_DUE_DATE)} />;
     return (
         <>
             <DateTimeField
@@ -27,7 +25,7 @@ export function DueFields({ form }) {
                 onChange={setDue}
                 error={form.errors.dueAt}
                 hint={isDated && inputOf(form.values).dueAt < now && 'This time has passed.'}
-                trailing={isDated && clear}
+                note={isDated && clear}
             />
             {isDated && (
                 <SelectField

@@ -9,7 +9,7 @@ export function Chip({ title, selected, role = 'radio', tight = false, ...props 
         <Touchable
             role={role}
             aria-checked={selected}
-            className="min-h-11 max-w-64 justify-center rounded-full"
+            className="min-h-11 max-w-80 justify-center rounded-full"
             {...props}
         >
             <View

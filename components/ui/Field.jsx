@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { Unseen } from './Unseen';
 
-export const INPUT_TEXT = 'font-grotesk-medium text-[1rem] text-ink';
+export const INPUT_TEXT = 'font-grotesk-medium text-[1rem] text-ink web:placeholder:font-grotesk';
 
 export function fieldBox({ error, focused }) {
     const edge = error

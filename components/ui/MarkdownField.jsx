@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { addingLink, togglingMark, togglingPrefix } from '../../utils/markdownEdits';
 import { TextButton } from './Button';
 import { Field } from './Field';
@@ -16,9 +16,6 @@ const FORMATS = [
     { label: 'List', icon: 'list', edit: togglingPrefix('- ') },
     { label: 'Link', icon: 'link', edit: addingLink },
 ];
-
-// A phone's text box grows with its text by itself.
-const GROWING = Platform.select({ web: { fieldSizing: 'content', maxHeight: '50vh' } });
 
 function FormatButton({ format: { label, letter, slanted, icon }, onPress }) {
     return (
@@ -90,7 +87,6 @@ export function MarkdownField({ hint, limit, lines = 4, ...box }) {
                     {...box}
                     ref={input}
                     lines={lines}
-                    style={GROWING}
                     selection={placed}
                     onSelectionChange={follow}
                     onChange={type}

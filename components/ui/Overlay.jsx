@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastHost } from './ToastHost';
 
 // iOS presents nothing, neither an overlay nor a picker, until the one before it has gone.
@@ -44,9 +45,13 @@ export function Backdrop({ onPress }) {
 }
 
 export function Dialog({ label, onClose, width = 520, children }) {
+    const insets = useSafeAreaInsets();
     return (
         <Overlay label={label} onClose={onClose}>
-            <View className="flex-1 items-center justify-center p-5">
+            <View
+                className="flex-1 items-center justify-center p-5"
+                style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+            >
                 <Backdrop onPress={onClose} />
                 <View
                     className="max-h-full w-full overflow-hidden rounded-card border border-line bg-page"

@@ -1,7 +1,31 @@
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { textScale } from './textScale';
 import { Touchable } from './Touchable';
+
+const LARGE_TEXT = 1.3;
+const ROOM_FOR_A_WORD = 80;
+
+/** A row's words beside what trails them. Under large text that moves below, where it would squeeze them. */
+function Abreast({ trailing, children }) {
+    if (textScale() < LARGE_TEXT) {
+        return (
+            <>
+                <View className="min-w-[35%] flex-1">{children}</View>
+                {trailing}
+            </>
+        );
+    }
+    return (
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+            <View className="shrink grow" style={{ flexBasis: ROOM_FOR_A_WORD * textScale() }}>
+                {children}
+            </View>
+            {trailing}
+        </View>
+    );
+}
 
 /**
  * A line of a list. `trailing` is part of what is pressed; `aside` holds controls of its own. A row that is pressed
@@ -24,7 +48,7 @@ export function Row({
         <View className={`flex-row items-center gap-2 ${divided ? 'border-t border-line' : ''}`}>
             <Main className="min-h-[52px] flex-1 flex-row items-center gap-3 rounded-xl py-2.5" {...press}>
                 {leading}
-                <View className="min-w-[35%] flex-1">
+                <Abreast trailing={trailing}>
                     <Text variant="strong" tone={tone} numberOfLines={2}>
                         {title}
                     </Text>
@@ -33,8 +57,7 @@ export function Row({
                             {detail}
                         </Text>
                     )}
-                </View>
-                {trailing}
+                </Abreast>
                 {isPressed && chevron && <Icon name="chevron-forward" tone="soft" size={18} />}
             </Main>
             {aside}

@@ -1,5 +1,5 @@
+import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useIsDesk } from '../../context/useIsDesk';
 import { deferred } from './deferred';
 import { IconButton } from './IconButton';
 import { Dialog } from './Overlay';
@@ -8,20 +8,23 @@ import { Text } from './Text';
 
 const SlidingPanel = deferred(() => import('./gestures'), 'SlidingPanel');
 
+const TABLET_WIDTH = 700;
 const SHEET_PAGE = { masthead: null, column: 'px-5', bottomSpace: 8 };
 
 /**
- * A bottom sheet on a phone and a dialog at a desk, open while it is rendered. Its children scroll; with `holdsList`
- * its one child is a `List`, and it is as tall as it may be.
+ * A bottom sheet on a phone and a dialog on anything wider, open while it is rendered. Its children scroll; with
+ * `holdsList` its one child is a `List`, and it is as tall as it may be.
  */
 export function Sheet({ title, onClose, footer, holdsList = false, children }) {
-    const Frame = useIsDesk() ? Dialog : SlidingPanel;
-    const { height } = useWindowDimensions();
+    const { width, height } = useWindowDimensions();
+    // Chosen once, since turning the device would otherwise drop what the sheet holds.
+    const [isWide] = useState(width >= TABLET_WIDTH);
+    const Frame = isWide ? Dialog : SlidingPanel;
     return (
         <Frame label={title} onClose={onClose}>
             <PageContext value={SHEET_PAGE}>
                 <View className="flex-row items-center gap-3 py-2 pl-5 pr-3">
-                    <Text variant="heading" level={2} numberOfLines={2} className="flex-1">
+                    <Text variant="heading" level={2} numberOfLines={2} inBar className="flex-1">
                         {title}
                     </Text>
                     <IconButton icon="close" label="Close" look="bare" onPress={onClose} />

@@ -29,6 +29,9 @@ export function SlidingPanel({ label, onClose, children }) {
                     accessibilityRole="none"
                     accessibilityLabel={null}
                     enablePanDownToClose
+                    // The room for dragging too far would let a browser scroll the sheet off the screen's edge.
+                    enableOverDrag={false}
+                    overDragResistanceFactor={0}
                     enableContentPanningGesture={false}
                     animationConfigs={SLIDE}
                     handleComponent={Grip}

@@ -1,4 +1,5 @@
 import { Text as NativeText } from 'react-native';
+import { textScale } from './textScale';
 import { TONES } from './tones';
 
 // Sizes are in rem, so that they follow a browser's text size as they follow a phone's.
@@ -20,13 +21,22 @@ const VARIANTS = {
 // These are large already, and at twice the size a word would not fit a phone's width.
 const MOST_GROWTH = { display: 1, title: 1.3 };
 
-/** All text. `level` makes it a heading. */
-export function Text({ variant = 'body', tone = 'ink', level, className = '', ...props }) {
+/** All text. `level` makes it a heading. A limit of several lines grows with the text, unless it stands `inBar`. */
+export function Text({
+    variant = 'body',
+    tone = 'ink',
+    level,
+    numberOfLines,
+    inBar = false,
+    className = '',
+    ...props
+}) {
     const heading = level && { role: 'heading', 'aria-level': level };
     return (
         <NativeText
             className={`min-w-0 ${VARIANTS[variant]} ${TONES[tone].text} ${className}`}
             maxFontSizeMultiplier={MOST_GROWTH[variant]}
+            numberOfLines={numberOfLines > 1 && !inBar ? Math.ceil(numberOfLines * textScale()) : numberOfLines}
             {...heading}
             {...props}
         />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { usePalette } from '../../context/ThemeContext';
 import { formatCount } from '../../functions/domain/words';
 import { Field, fieldBox, INPUT_TEXT } from './Field';
@@ -7,6 +7,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const LINE_HEIGHT = 22;
+
+// A phone's text box grows with its text by itself.
+const GROWING = Platform.select({ web: { fieldSizing: 'content', maxHeight: '50vh' } });
 
 export const EMAIL_KEYBOARD = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false };
 
@@ -28,8 +31,8 @@ export function TextBox({ label, icon, error, lines, onChange, onSubmit, classNa
                 onSubmitEditing={onSubmit}
                 onFocus={() => setFocused(true)}
                 onBlur={() => setFocused(false)}
-                className={`min-w-0 flex-1 py-3 web:outline-none ${INPUT_TEXT}`}
-                style={{ ...(lines && { minHeight: lines * LINE_HEIGHT + 24 }), ...style }}
+                className={`min-w-0 flex-1 py-3 web:text-ellipsis web:outline-none ${INPUT_TEXT}`}
+                style={{ ...(lines && { ...GROWING, minHeight: lines * LINE_HEIGHT + 24 }), ...style }}
                 {...input}
             />
             {trailing}
@@ -37,7 +40,9 @@ export function TextBox({ label, icon, error, lines, onChange, onSubmit, classNa
     );
 }
 
-export function Counter({ length, limit }) {
+/** It shows only as the limit comes near. */
+export function Counter({ length, limit = Infinity }) {
+    if (length <= 0.8 * limit) return null;
     return (
         <Text variant="nameTag" tone={length > limit ? 'bad' : 'soft'}>
             {formatCount(length)} / {formatCount(limit)}
@@ -47,7 +52,7 @@ export function Counter({ length, limit }) {
 
 /** Text past `limit` is counted and refused on saving, never cut off. */
 export function TextField({ hint, limit, ...box }) {
-    const counter = box.value.length > 0.8 * limit && <Counter length={box.value.length} limit={limit} />;
+    const counter = <Counter length={box.value.length} limit={limit} />;
     return (
         <Field label={box.label} error={box.error} hint={hint} note={counter}>
             <TextBox {...box} />

@@ -6,17 +6,18 @@ import { Icon } from './Icon';
 import { FLOATING } from './shadows';
 import { Text } from './Text';
 import { resumeToast } from './toast';
+import { TONES } from './tones';
 
 function ToastCard({ icon, tone, text1, isVisible }) {
     if (!isVisible) return null;
     return (
         <View
             role="alert"
-            className="mx-4 max-w-[440px] flex-row items-center gap-3 rounded-2xl border border-line bg-card px-4 py-3"
+            className={`mx-4 max-w-[440px] flex-row items-center gap-3 rounded-2xl px-4 py-3 ${TONES[tone].fill}`}
             style={FLOATING}
         >
-            <Icon name={icon} tone={tone} size={22} />
-            <Text variant="strong" className="shrink">
+            <Icon name={icon} tone="white" size={22} />
+            <Text variant="strong" tone="white" className="shrink">
                 {text1}
             </Text>
         </View>

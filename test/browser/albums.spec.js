@@ -23,6 +23,8 @@ test('a group’s album is filled, seen from a second browser, given a cover, re
     await vera.sees('Give the album a title.');
     await vera.checkAccess();
     await vera.field('Title').fill('Harvest');
+    const { y, height } = await vera.button('Create album').boundingBox();
+    expect(vera.page.viewportSize().height - y - height, 'the sheet rests on the screen’s edge').toBeLessThan(20);
     await vera.press('Create album');
     await vera.sees('No photos yet');
     await addPhotos(vera, 5);

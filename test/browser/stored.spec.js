@@ -1,5 +1,6 @@
 import { RELEASES } from '../stored/releases.js';
 import { expect, test } from '../support/browser.js';
+import { doubleTextSize, misfitsOf } from '../support/layout.js';
 import { routesOf } from '../support/routes.js';
 
 const LOOKS = {
@@ -24,6 +25,20 @@ for (const release of RELEASES) {
             }
         });
     }
+
+    test(`no screen of ${release.version} spills over or breaks a word on a small phone at 200% text`, async ({
+        onPhone,
+    }) => {
+        test.slow();
+        const visitor = await onPhone(release.owner, '/communities', LOOKS['a small dark phone']);
+        await doubleTextSize(visitor);
+        await expect(visitor.page.locator('html')).toHaveCSS('font-size', '32px');
+        for (const { route, href, shows } of routes) {
+            await visitor.page.goto(href);
+            await visitor.sees(shows);
+            await expect.poll(() => misfitsOf(visitor), route).toEqual([]);
+        }
+    });
 
     test(`the outbox and the draft that ${release.version} left on a device are taken up`, async ({ onPhone }) => {
         const visitor = await onPhone(release.owner, '/communities');
