@@ -36,8 +36,8 @@ export function ThreadRow({ thread, isOpen, now }) {
         >
             <ThreadMark about={about} />
             <View className="flex-1 gap-0.5">
-                <View className="flex-row items-center gap-2">
-                    <Text variant="strong" numberOfLines={1} className="flex-1">
+                <View className="flex-row flex-wrap items-center gap-x-2">
+                    <Text variant="strong" numberOfLines={1} className="shrink grow basis-28">
                         {about.name}
                     </Text>
                     {thread.lastAt > 0 && (

@@ -14,7 +14,7 @@ function ThreadHeading({ about }) {
         <View className="flex-row items-center gap-2.5">
             <ThreadMark about={about} />
             <View className="flex-1">
-                <Text variant="strong" level={1} numberOfLines={2}>
+                <Text variant="strong" level={1} numberOfLines={2} inBar>
                     {about.name}
                 </Text>
                 <Text variant="small" tone="soft" numberOfLines={1}>

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { router, useGlobalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useIsDesk } from '../../context/useIsDesk';
@@ -7,6 +8,7 @@ import { useConversations } from '../../data/messages';
 import { hrefTo } from '../../data/session';
 import { canStartChat, directThreadId } from '../../functions/domain/chat';
 import { searchPeople } from '../../functions/domain/directory';
+import { isOrganizer } from '../../functions/domain/permissions';
 import { STAMPS_KEPT } from '../../functions/domain/unread';
 import { fold, search } from '../../functions/domain/words';
 import { PersonSheet } from '../members/PeopleSheet';
@@ -39,10 +41,11 @@ function find(query, conversations, membership) {
 
 function NewMessageSheet({ onClose }) {
     const { community, me, directory, can } = useMembership();
+    const people = directory.active.filter((person) => canStartChat(community, me, person));
     return (
         <PersonSheet
             title={can('startDirectChat') ? 'New message' : 'Message an organizer'}
-            people={directory.active.filter((person) => canStartChat(community, me, person))}
+            people={partition(people, isOrganizer).flat()}
             onPick={(person) => router.push(hrefTo(`chat/${directThreadId(me.id, person.id)}`))}
             onClose={onClose}
         />

@@ -9,6 +9,8 @@ import { MessageRow } from './MessageRow';
 
 const SCREENS_AHEAD = 1.5;
 
+const KEYBOARD = Platform.select({ native: { keyboardDismissMode: 'on-drag' } });
+
 /** It keeps its height when it has nothing to say, so that the messages below it never move. */
 function TopLine({ hasMore }) {
     const older = useOnline() ? 'Loading older messages…' : 'Older messages need a connection';
@@ -45,7 +47,9 @@ export function Timeline({ threadId, rows, hasMore, loadMore }) {
     }, [near.start, loadMore]);
 
     useEffect(() => {
-        if (isPlaced && firstNewId) list.current.scrollToKey({ key: firstNewId, animated: false });
+        const showFirstNew = () => list.current?.scrollToKey({ key: firstNewId, animated: false });
+        // A long jump goes by estimated heights, and a second one by the measured.
+        if (isPlaced && firstNewId) showFirstNew().then(showFirstNew);
     }, [isPlaced, firstNewId]);
 
     useEffect(() => {
@@ -63,7 +67,7 @@ export function Timeline({ threadId, rows, hasMore, loadMore }) {
                 initialScrollAtEnd
                 maintainScrollAtEnd
                 maintainVisibleContentPosition
-                keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+                {...KEYBOARD}
                 onStartReachedThreshold={SCREENS_AHEAD}
                 onReady={() => setPlaced(true)}
             />

@@ -1,42 +1,45 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState } from 'react';
 import { markThreadRead, useMarker } from '../../data/chat';
 import { useMembership } from '../../data/membership';
 import { useOnline } from '../../data/network';
+import { useIsInFront } from '../ui/useIsInFront';
 
-function watchAppState(onChange) {
-    const subscription = AppState.addEventListener('change', onChange);
-    return () => subscription.remove();
-}
-
-const useIsInFront = () => useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
+const MOST_TO_CATCH_UP = 300;
 
 /**
- * Marks a thread as read while it is being looked at. Returns `isNew(message)`, for what was unread when the person
- * came to it; what arrives before their eyes is not.
+ * Loads a thread back to where it was left, and marks it as read while it is being looked at. Returns
+ * `isNew(message)`, for what was unread when the person came to it; what arrives before their eyes is not.
  */
-export function useReading(threadId, messages) {
+export function useReading(threadId, { data, confirmed, hasMore, loadMore }) {
     const { me } = useMembership();
-    const { readAt, confirmed } = useMarker(threadId);
+    const marker = useMarker(threadId);
     const isFocused = useIsFocused();
     const isInFront = useIsInFront();
     const online = useOnline();
-
-    const isReading = isFocused && isInFront && (online ? confirmed && messages.confirmed : Boolean(messages.data));
-    const newestAt = messages.data?.find((message) => message.authorId !== me.id)?.createdAt;
-    const isBehind = isReading && newestAt > readAt;
-
     const [wasReading, setWasReading] = useState(false);
     const [news, setNews] = useState({ after: 0, upTo: 0 });
+
+    const isLooking = isFocused && isInFront && (online ? confirmed && marker.confirmed : Boolean(data));
+    const newestAt = data?.find((message) => message.authorId !== me.id)?.createdAt;
+    const loadedFrom = (hasMore && data?.at(-1)?.createdAt) || 0;
+    const hasUnread = newestAt > marker.readAt;
+    const isCatchingUp =
+        isLooking && !wasReading && online && hasUnread && loadedFrom > marker.readAt && data.length < MOST_TO_CATCH_UP;
+    const isReading = isLooking && !isCatchingUp;
+
     if (isReading !== wasReading) {
         setWasReading(isReading);
-        if (isBehind) setNews({ after: readAt, upTo: newestAt });
+        if (isReading && hasUnread) setNews({ after: Math.max(marker.readAt, loadedFrom), upTo: newestAt });
     }
 
     useEffect(() => {
-        if (isBehind) markThreadRead(threadId, newestAt);
-    }, [isBehind, threadId, newestAt]);
+        if (isCatchingUp) loadMore();
+    }, [isCatchingUp, loadMore]);
+
+    useEffect(() => {
+        if (isReading && hasUnread) markThreadRead(threadId, newestAt);
+    }, [isReading, hasUnread, threadId, newestAt]);
 
     return ({ authorId, createdAt }) => authorId !== me.id && createdAt > news.after && createdAt <= news.upTo;
 }

@@ -100,6 +100,7 @@ test('a direct message is one tap from a member, notifies, and stays when its au
     await threadIn(world, 'all').say(world.wen, 'Goodbye, all');
     await world.as(world.wen, 'removeMember', { userId: world.wen.id });
 
+    await expect(omar.link('Notifications, 1 new')).toBeVisible();
     await omar.link('Chat, 2 new').click();
     await omar.link(/^Everyone.*Wen Zhao \(Former member\): Goodbye, all/).click();
     await omar.sees(/^Wen Zhao \(Former member\) · /);
@@ -107,14 +108,19 @@ test('a direct message is one tap from a member, notifies, and stays when its au
     await expect(omar.link(/^Everyone/)).toHaveCount(0);
     await omar.link(/^Wen Zhao \(Former member\)/).click();
     await omar.sees('I am moving away');
+    await expect(omar.link('Notifications')).toBeVisible();
     await omar.sees('This person is no longer a member.');
     await expect(omar.field('Message')).toHaveCount(0);
 });
 
-test('a newcomer to 200 messages has no badge, then 1, and scrolls back without a jump', async ({ world, onPhone }) => {
+test('of 200 messages a newcomer has none unread and scrolls without a jump, and a returner starts where they left', async ({
+    world,
+    onPhone,
+}) => {
     const thread = threadIn(world, world.crew);
+    const all = history(200, [world.vera, world.vera, world.viktor]);
     // A few at a time: the emulator runs triggers one by one, and those of other tests would wait behind all 200.
-    for (const lines of chunk(history(200, [world.vera, world.vera, world.viktor]), 10)) {
+    for (const lines of chunk(all, 10)) {
         await thread.fill(lines);
         await expect.poll(thread.summary, { intervals: [100] }).toMatchObject({ preview: lines.at(-1).body });
     }
@@ -150,12 +156,23 @@ test('a newcomer to 200 messages has no badge, then 1, and scrolls back without 
 
     const line = await lineNearTop();
     const before = await topOf(line);
-    await thread.say(world.viktor, 'Still reading?');
+    const newest = await thread.say(world.viktor, 'Still reading?');
     await wen.hasSaved('Still reading?');
     expect(await topOf(line)).toBe(before);
     expect(await wen.text(/^Line \d+$/).count()).toBeLessThan(60);
     await wen.press('Go to the newest message');
     await expect(wen.text('Still reading?')).toBeInViewport();
+
+    await wen.press('Back');
+    const marker = `members/${world.wen.id}/markers/${world.crew}`;
+    await expect.poll(() => world.read(marker)).toMatchObject({ readAt: newest.createdAt });
+    const leftAt = all[79].createdAt;
+    await world.write(`members/${world.wen.id}`, { groupAddedAt: { [world.crew]: leftAt } });
+    await world.write(marker, { readAt: leftAt });
+    await wen.sees('Lots unread');
+    await wen.link(/^Saturday Crew/).click();
+    await expect(wen.heading('122 new')).toBeInViewport();
+    await expect(wen.text('Line 81')).toBeInViewport();
 });
 
 test('a thread opens at the first new message, and whatever is typed stays text', async ({ world, onPhone }) => {
