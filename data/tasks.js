@@ -1,7 +1,6 @@
-import { create } from 'zustand';
 import { ask } from './ask';
 import { readableBy, useMembership } from './membership';
-import { inCommunity, myId } from './session';
+import { inCommunity } from './session';
 import { useLive } from './sync/useLive';
 import { usePages } from './sync/usePages';
 import { useWithMyActions } from './taskActions';
@@ -9,11 +8,6 @@ import { useWithMyActions } from './taskActions';
 const PAGE_SIZE = 20;
 
 export const UNFINISHED = 'unfinished';
-
-const useHandedOver = create(() => ({ task: null, userId: null }));
-
-/** Lets a task's page start from the row that was pressed: at once, and offline even if it was never opened. */
-export const handOverTask = (task) => useHandedOver.setState({ task, userId: myId() });
 
 function scopeFilters({ mine, groupId }, { me, isOrganizer }) {
     if (mine) return [['assigneeIds', 'array-contains', me.id]];
@@ -25,7 +19,7 @@ function scopeFilters({ mine, groupId }, { me, isOrganizer }) {
  * The tasks that are `mine`, a group's, or all that I may see, in one `status`. The longest overdue come first and the
  * undated last; done ones come latest first.
  */
-export function useTasks({ status = UNFINISHED, limit = PAGE_SIZE, ...scope }) {
+export function useTasks({ status = UNFINISHED, ...scope }) {
     const live = usePages({
         path: inCommunity('tasks'),
         where: [
@@ -33,7 +27,7 @@ export function useTasks({ status = UNFINISHED, limit = PAGE_SIZE, ...scope }) {
             ['status', 'in', status === UNFINISHED ? ['open', 'inProgress'] : [status]],
         ],
         orderBy: [status === 'done' ? ['doneAt', 'desc'] : ['dueOrder', 'asc']],
-        limit,
+        limit: PAGE_SIZE,
     });
     const tasks = useWithMyActions(live.data ?? []);
     return { ...live, data: live.data && tasks };
@@ -41,11 +35,8 @@ export function useTasks({ status = UNFINISHED, limit = PAGE_SIZE, ...scope }) {
 
 export function useTask(taskId) {
     const live = useLive({ path: inCommunity('tasks', taskId) });
-    const { me } = useMembership();
-    const row = useHandedOver(({ task, userId }) => (task?.id === taskId && userId === me.id ? task : null));
-    const stored = row && !live.confirmed && row.revision > (live.data?.revision ?? 0) ? row : live.data;
-    const [task] = useWithMyActions(stored ? [stored] : [], { always: true });
-    return { ...live, data: stored && task };
+    const [task] = useWithMyActions(live.data ? [live.data] : [], { always: true });
+    return { ...live, data: live.data && task };
 }
 
 export const createTask = (input) => ask('createTask', input);

@@ -1,6 +1,6 @@
 import { useNow } from '../../context/useNow';
 import { hrefTo } from '../../data/session';
-import { handOverTask, useTasks } from '../../data/tasks';
+import { useTasks } from '../../data/tasks';
 import { daysFrom } from '../../utils/dates';
 import { TextButton } from '../ui/Button';
 import { RowCard } from '../ui/Card';
@@ -12,9 +12,9 @@ import { dueLineOf, progressOf, SOON_DAYS, urgencyOf } from './wording';
 
 const SHOWN = 3;
 
-/** Home's short list of my tasks that are overdue or due soon. */
+/** Home's short list of my tasks that are overdue or due soon. It reads what Tasks does, so that is saved too. */
 export function DueTasks() {
-    const { data = [] } = useTasks({ mine: true, limit: SHOWN });
+    const { data = [] } = useTasks({ mine: true });
     const now = useNow();
     const due = data.filter(
         ({ status, dueAt }) => status !== 'done' && dueAt !== null && daysFrom(now, dueAt) <= SOON_DAYS,
@@ -23,11 +23,10 @@ export function DueTasks() {
     return (
         <Section title="Your tasks" action={<TextButton title="All tasks" href={hrefTo('tasks')} className="-my-3" />}>
             <RowCard>
-                {due.map((task, index) => (
+                {due.slice(0, SHOWN).map((task, index) => (
                     <Row
                         key={task.id}
                         href={hrefTo(`tasks/${task.id}`)}
-                        onPress={() => handOverTask(task)}
                         divided={index > 0}
                         leading={<IconTile name="alarm-outline" tone={urgencyOf(task, now).tone} />}
                         title={task.title}

@@ -43,6 +43,8 @@ export function SubTasksField({ value: rows, onChange, error }) {
                     error={row.title.trim().length > LIMITS.title}
                     autoFocus={row.id === addedId}
                     enterKeyHint="next"
+                    // A phone would drop its keyboard between two lines.
+                    submitBehavior={row.title.trim() ? 'submit' : 'blurAndSubmit'}
                     className="mr-1 flex-1"
                     onChange={(title) => onChange(rows.map((other) => (other === row ? { ...row, title } : other)))}
                     onSubmit={() => row.title.trim() && addAt(index + 1)}

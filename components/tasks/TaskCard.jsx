@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { useMembership } from '../../data/membership';
 import { hrefTo } from '../../data/session';
-import { handOverTask } from '../../data/tasks';
 import { countDone, isOverdue, STATUS_NAMES } from '../../functions/domain/taskProgress';
 import { AvatarStack } from '../ui/Avatar';
 import { Card } from '../ui/Card';
@@ -33,12 +32,7 @@ export function TaskCard({ task, now, selected }) {
     const look = STATUS_LOOKS[task.status];
     const timing = timingOf(task, now);
     return (
-        <Card
-            href={hrefTo(`tasks/${task.id}`)}
-            onPress={() => handOverTask(task)}
-            selected={selected}
-            className="gap-3"
-        >
+        <Card href={hrefTo(`tasks/${task.id}`)} selected={selected} className="gap-3">
             <View className="flex-row items-center gap-3">
                 {isOverdue(task, now) ? <IconTile name="alarm-outline" tone="bad" /> : <IconTile {...look} />}
                 <View className="flex-1">
@@ -65,9 +59,9 @@ export function TaskCard({ task, now, selected }) {
                     <Text variant="smallStrong">{progressOf(task)}</Text>
                 </View>
             )}
-            <View className="flex-row items-center gap-2">
+            <View className="flex-row flex-wrap items-center gap-2">
                 <AvatarStack people={assignees} />
-                <Text variant="small" tone="soft" numberOfLines={1} className="flex-1">
+                <Text variant="small" tone="soft" numberOfLines={1} className="shrink grow basis-20">
                     {namesOf(assignees, me)}
                 </Text>
                 <Tag label={STATUS_NAMES[task.status]} tone={look.tone} />

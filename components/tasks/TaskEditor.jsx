@@ -36,15 +36,17 @@ function TaskEditor({ label, action, parent, task, draft, onSubmit }) {
                     limit={LIMITS.title}
                     {...form.field('title')}
                 />
-                <SelectField
-                    label="Group"
-                    icon="people-outline"
-                    options={[
-                        { value: null, label: 'No group' },
-                        ...offered.map(({ id, name }) => ({ value: id, label: name })),
-                    ]}
-                    {...form.field('groupId')}
-                />
+                {(offered.length > 0 || groupId !== null) && (
+                    <SelectField
+                        label="Group"
+                        icon="people-outline"
+                        options={[
+                            { value: null, label: 'No group' },
+                            ...offered.map(({ id, name }) => ({ value: id, label: name })),
+                        ]}
+                        {...form.field('groupId')}
+                    />
+                )}
                 <AssigneesField groupId={groupId} {...form.field('assigneeIds')} />
                 <DueFields form={form} />
                 <SubTasksField {...form.field('subTasks')} />

@@ -8,7 +8,7 @@ import { AvatarStack } from '../ui/Avatar';
 import { IconTile } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
-import { dueLineOf, nameFor, namesOf } from './wording';
+import { assignmentOf, dueLineOf, nameFor } from './wording';
 
 /** When a task is due, and who has it. */
 export function TaskFacts({ task, now }) {
@@ -30,7 +30,7 @@ export function TaskFacts({ task, now }) {
             <Row
                 divided={false}
                 leading={<IconTile name="people-outline" tone="plum" />}
-                title={namesOf(assignees, me)}
+                title={assignmentOf(assignees, me)}
                 detail={`Created by ${nameFor(directory.person(task.createdBy), me)}`}
                 trailing={<AvatarStack people={assignees} />}
                 onPress={assignees.length > 0 ? () => setListing(true) : undefined}

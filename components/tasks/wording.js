@@ -34,11 +34,14 @@ export function periodOf({ dueAt }, now) {
 export const nameFor = (person, me) => (person.id === me.id ? 'you' : bylineOf(person));
 
 /** "You and Jonas", or "Amir, Bea and 4 others". */
-export function namesOf(people, me) {
+export function namesOf(people, me, you = 'You') {
     if (people.length === 0) return 'Nobody assigned';
-    if (people.length === 1) return people[0].id === me.id ? 'You' : bylineOf(people[0]);
+    if (people.length === 1) return people[0].id === me.id ? you : bylineOf(people[0]);
     const others = people.filter((person) => person.id !== me.id).map((person) => person.name.split(' ')[0]);
-    const names = others.length < people.length ? ['You', ...others] : others;
+    const names = others.length < people.length ? [you, ...others] : others;
     if (names.length <= PEOPLE_NAMED) return listOf(names);
     return listOf([...names.slice(0, PEOPLE_NAMED - 1), plural(names.length - PEOPLE_NAMED + 1, 'other')]);
 }
+
+export const assignmentOf = (people, me) =>
+    people.length === 0 ? namesOf(people, me) : `Assigned to ${namesOf(people, me, 'you')}`;

@@ -72,6 +72,16 @@ test('check 6: ticking all three sub-tasks finishes a task, and unticking one re
     await omar.field('Add a comment').fill('The rest is in the van');
     await omar.page.keyboard.press('Enter');
     await vera.sees('The rest is in the van');
+    await vera.field('Add a comment').fill('Which van?');
+    await vera.press('Send');
+    await expect(vera.text('Which van?')).toBeInViewport();
+    const toldToOmar = async () => (await world.inboxOf(world.omar)).map(({ body }) => body);
+    await expect.poll(toldToOmar).toContain('Which van?');
+    await omar.press('Comment options: Which van?');
+    await omar.press('Take down');
+    await omar.sees('Take down this comment?');
+    await omar.confirm('Take down');
+    await vera.seesNo('Which van?');
 });
 
 // A sweep covers every community, so no other browser test may give a task a reminder.
@@ -117,7 +127,7 @@ test('check 10: a tick made offline outlives the app and reaches a second device
     let phone = await onPhone(world.vera, world.href('tasks'));
     await phone.hasSaved('Load the trailer');
     await phone.goOffline();
-    await card(phone).click();
+    phone = await phone.restart(world.href(`tasks/${taskId}`));
     for (const title of ['Gloves', 'Bags']) await subTask(phone, title).click();
     await phone.sees('2 of 3');
     await subTask(phone, 'Bags').click();
@@ -198,7 +208,7 @@ test('a former member’s work stays marked through an edit, until the task is d
     await ada.sees('We kept your draft.');
     await ada.press('Save');
     await expect(ada.role('checkbox')).toHaveText([/SacksTicked by Omar Haddad \(Former member\)/, /Gloves/]);
-    await ada.sees('Vera Novak');
+    await ada.sees('Assigned to Vera Novak');
 
     await ada.press('Task options');
     await ada.press('Delete task');
