@@ -1,7 +1,13 @@
+import { useMembership } from '../../data/membership';
 import { fileReport } from '../../data/reports';
+import { hrefTo } from '../../data/session';
+import { directThreadId } from '../../functions/domain/chat';
 import { LIMITS } from '../../functions/domain/limits';
-import { REPORT_REASONS, reportSchema, thingAt } from '../../functions/domain/reports';
+import { isOrganizer } from '../../functions/domain/permissions';
+import { REPORT_REASONS, reportObjection, reportSchema, thingAt } from '../../functions/domain/reports';
+import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
+import { Notice } from '../ui/Notice';
 import { RadioRows } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { SubmitButton } from '../ui/SubmitButton';
@@ -12,8 +18,7 @@ import { useForm } from '../ui/useForm';
 
 const REASONS = Object.entries(REPORT_REASONS).map(([value, label]) => ({ value, label }));
 
-export function ReportSheet({ path, onClose }) {
-    const thing = thingAt(path);
+function ReportForm({ path, thing, onClose }) {
     const form = useForm({
         initial: { path, reason: null, note: '' },
         schema: reportSchema,
@@ -31,12 +36,36 @@ export function ReportSheet({ path, onClose }) {
             footer={<SubmitButton form={form} title="Send report" />}
         >
             <Text variant="small" tone="soft">
-                Organizers and admins will see this one {thing}, and that you reported it. Nobody else is told.
+                Organizers and admins will see this one {thing}, and that you reported it. Its author never learns who
+                did.
             </Text>
             <Field label="What is wrong?" error={form.errors.reason}>
                 <RadioRows label="What is wrong?" options={REASONS} {...form.field('reason')} />
             </Field>
             <TextField label="Note (optional)" lines={2} limit={LIMITS.description} {...form.field('note')} />
+        </Sheet>
+    );
+}
+
+export function ReportSheet({ path, authorId, onClose }) {
+    const { me, directory } = useMembership();
+    const thing = thingAt(path);
+    const organizerIds = directory.active.filter(isOrganizer).map(({ id }) => id);
+    const objection = reportObjection(organizerIds, authorId);
+    if (!objection) return <ReportForm path={path} thing={thing} onClose={onClose} />;
+    return (
+        <Sheet title={`This ${thing} can’t be reported`} onClose={onClose}>
+            <Notice tone="warn" icon="flag-outline" text={objection} />
+            <Text>
+                You can write to {directory.person(authorId).name} about it, or block their direct messages in that
+                chat’s menu.
+            </Text>
+            <Button
+                title="Open the chat"
+                look="outline"
+                href={hrefTo(`chat/${directThreadId(me.id, authorId)}`)}
+                onPress={onClose}
+            />
         </Sheet>
     );
 }

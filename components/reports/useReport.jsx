@@ -11,6 +11,6 @@ export function useReport({ path, authorId }) {
     const menuItem = { icon: 'flag-outline', title: 'Report', danger: true, onPress: () => setOpen(true) };
     return {
         menuItem: authorId === me.id ? null : menuItem,
-        sheet: open && <ReportSheet path={path} onClose={() => setOpen(false)} />,
+        sheet: open && <ReportSheet path={path} authorId={authorId} onClose={() => setOpen(false)} />,
     };
 }

@@ -19,6 +19,12 @@ const PATHS = {
 /** What lies at a path within a community, if it is something that can be reported. */
 export const thingAt = (path) => Object.keys(PATHS).find((thing) => PATHS[thing].test(path));
 
+/** Nobody decides about their own, so a report needs an organizer other than the author. */
+export const reportObjection = (organizerIds, authorId) =>
+    organizerIds.some((id) => id !== authorId)
+        ? null
+        : 'It is by this community’s only organizer, so there is nobody to send a report to.';
+
 export const reportSchema = v.object({
     path: v.pipe(
         v.string(),

@@ -3,7 +3,7 @@ import { memberAction } from '../core/action.js';
 import { collectionOf, db, idFrom, readAll, readExisting } from '../core/store.js';
 import { id } from '../domain/fields.js';
 import { refuseIf } from '../domain/refusal.js';
-import { REPORT_REASONS, reportSchema, thingAt } from '../domain/reports.js';
+import { REPORT_REASONS, reportObjection, reportSchema, thingAt } from '../domain/reports.js';
 import { asDate } from '../domain/time.js';
 import { announce } from '../notifications/announce.js';
 import { readAs, takeDown } from './content.js';
@@ -20,7 +20,9 @@ async function readOrganizerIds(communityId) {
 export const fileReport = memberAction({ input: reportSchema }, async ({ community, member, input, now }) => {
     const content = await readAs(member, community.id, input.path);
     refuseIf(content.authorId === member.id && 'This is yours, so you can delete it yourself.');
-    const deciderIds = (await readOrganizerIds(community.id)).filter((userId) => userId !== content.authorId);
+    const organizerIds = await readOrganizerIds(community.id);
+    refuseIf(reportObjection(organizerIds, content.authorId));
+    const deciderIds = organizerIds.filter((userId) => userId !== content.authorId);
 
     await db.runTransaction(async (transaction) => {
         const earlier = await transaction.get(reportsAbout(community.id, input.path).limit(1));

@@ -35,7 +35,11 @@ test('a reported direct message reaches the organizers alone, who take it down',
     await vera.sees('This page isn’t available');
 });
 
-test('a dismissed report leaves the post on the wall', async ({ world, onPhone, atDesk }) => {
+test('a dismissed report leaves the post, and one that nobody could see is not offered', async ({
+    world,
+    onPhone,
+    atDesk,
+}) => {
     const { wen } = world;
     const post = { authorId: wen.id, body: 'Selling my bike', photos: [], poll: null, createdAt: new Date() };
     await world.write('posts/bike', { ...post, targetGroupIds: [], readers: ['all', wen.id] });
@@ -53,6 +57,16 @@ test('a dismissed report leaves the post on the wall', async ({ world, onPhone, 
     await omar.confirm('Dismiss');
     await omar.sees('Nothing to decide');
     await vera.sees('Selling my bike');
+
+    await omar.page.close();
+    await world.as(world.ada, 'changeRole', { userId: world.omar.id, role: 'volunteer' });
+    await threadIn(world, 'all').say(world.ada, 'My rules');
+    await vera.page.goto(world.href('chat/all'));
+    await openMenuOf(vera, 'My rules');
+    await vera.press('Report');
+    await vera.sees(/only organizer, so there is nobody to send a report to/);
+    await vera.link('Open the chat').click();
+    await expect(vera.heading('Ada Lindgren')).toBeVisible();
 });
 
 test('a blocked person’s direct messages are refused until they are unblocked', async ({ world, onPhone, atDesk }) => {

@@ -111,3 +111,12 @@ test('a report outlasts what its author deletes, and an organizer cannot dismiss
     assert.deepEqual(await as(ada, 'upholdReport', { reportId }), { storageKeys: [] });
     assert.deepEqual(await world.readAll('reports'), []);
 });
+
+test('a report that only its subject could see is refused, and says why', async () => {
+    const { as, write, report, readAll, ada, omar, vera } = await createWorldWithContent();
+    const path = 'threads/all/messages/one';
+    await write(path, messageBy(ada, 'My garden, my rules'));
+    await as(ada, 'removeMember', { userId: omar.id });
+    await assert.rejects(report(vera, path), /only organizer/);
+    assert.deepEqual(await readAll('reports'), []);
+});
