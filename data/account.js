@@ -66,10 +66,23 @@ export async function finishSignIn(email, oobCode) {
 }
 
 /** Leaves nothing of the person on the device. */
+async function forget(userId) {
+    await adopt(null);
+    await Promise.all([personalStorage(userId).removeWhere(() => true), dropAllKept(userId)]);
+}
+
 export async function signOut() {
     const userId = myId();
     await Promise.all([stopPush(), resumeRemovals(userId)]);
     await auth.signOut(connection.auth);
-    await adopt(null);
-    await Promise.all([personalStorage(userId).removeWhere(() => true), dropAllKept(userId)]);
+    await forget(userId);
+}
+
+/** A token outlives its deleted account by up to an hour, unless Firebase is asked. Resolves to whether it was gone. */
+export async function signOutIfDeleted() {
+    const user = connection.auth.currentUser;
+    await user?.reload().catch(() => {});
+    const isGone = Boolean(user) && !connection.auth.currentUser;
+    if (isGone) await forget(user.uid);
+    return isGone;
 }

@@ -1,8 +1,6 @@
 import { View } from 'react-native';
-import { useNow } from '../../context/useNow';
 import { useMyCommunities, useMyInvites } from '../../data/communities';
 import { hrefIn } from '../../data/session';
-import { inviteObjection } from '../../functions/domain/invites';
 import { ROLE_NAMES } from '../../functions/domain/permissions';
 import { WelcomeScreen } from '../shell/WelcomeScreen';
 import { CommunityMark } from '../ui/Avatar';
@@ -12,41 +10,19 @@ import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Unloaded } from '../ui/states';
 import { Text } from '../ui/Text';
+import { InviteCard } from './InviteCard';
 import { joinAndOpen } from './joinAndOpen';
 import { SignedInAs } from './SignedInAs';
-
-function InviteCard({ invite }) {
-    const objection = inviteObjection(invite, invite.email, useNow());
-    return (
-        <RowCard>
-            <Row
-                leading={<CommunityMark name={invite.communityName} size={44} />}
-                title={invite.communityName}
-                detail={objection ?? 'You are invited to join'}
-                divided={false}
-                aside={
-                    !objection && (
-                        <Button
-                            title="Join"
-                            label={`Join ${invite.communityName}`}
-                            needsNetwork
-                            onPress={() => joinAndOpen(invite)}
-                        />
-                    )
-                }
-            />
-        </RowCard>
-    );
-}
 
 export function CommunityPickerScreen() {
     const communities = useMyCommunities();
     const { data: allInvites = [] } = useMyInvites();
     const invites = allInvites.filter((invite) => !communities.data?.some(({ id }) => id === invite.communityId));
+    const hasNowhere = communities.data?.length === 0 && invites.length === 0;
     return (
         <WelcomeScreen title="My communities" eyebrow="Where to?" headline="My communities">
             {!communities.data && <Unloaded live={communities} />}
-            {communities.data?.length === 0 && invites.length === 0 && (
+            {hasNowhere && (
                 <Text tone="soft">
                     You are not in a community yet. Join yours with a code, or start one for your volunteers.
                 </Text>
@@ -65,13 +41,18 @@ export function CommunityPickerScreen() {
             {invites.length > 0 && (
                 <Section title="Invitations">
                     {invites.map((invite) => (
-                        <InviteCard key={invite.code} invite={invite} />
+                        <InviteCard key={invite.code} invite={invite} onJoin={() => joinAndOpen(invite)} />
                     ))}
                 </Section>
             )}
             <View className="mt-2 gap-2.5">
                 <Button title="Join with a code" icon="key-outline" look="outline" href="/join" />
-                <Button title="Create a community" icon="add" href="/new-community" />
+                <Button
+                    title="Create a community"
+                    icon="add"
+                    look={hasNowhere ? 'filled' : 'outline'}
+                    href="/new-community"
+                />
             </View>
             <SignedInAs />
             {communities.data?.length === 0 && (

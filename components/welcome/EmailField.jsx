@@ -5,7 +5,6 @@ export function EmailField({ form, hint }) {
         <TextField
             label="E-mail address"
             icon="mail-outline"
-            placeholder="you@example.org"
             autoComplete="email"
             hint={hint}
             onSubmit={form.submit}

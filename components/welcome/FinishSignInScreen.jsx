@@ -48,7 +48,11 @@ function FinishForm({ oobCode, next, knownEmail }) {
 
     if (sentTo) return <LinkSentScreen email={sentTo} next={next} onBack={() => setSentTo(null)} />;
     return (
-        <WelcomeScreen title="Finish signing in" eyebrow="One more tap" headline="Almost there">
+        <WelcomeScreen
+            title="Finish signing in"
+            eyebrow={knownEmail ? 'One more tap' : 'One more step'}
+            headline="Almost there"
+        >
             {dead && <Notice tone="bad" icon="time-outline" title={dead} text="We can send you a new one." />}
             <EmailField
                 form={form}

@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { signOutIfDeleted } from '../../data/account';
+import { useMyInvites } from '../../data/communities';
 import { createProfile } from '../../data/profile';
 import { profileSchema } from '../../functions/domain/account';
 import { WelcomeScreen } from '../shell/WelcomeScreen';
@@ -6,12 +9,23 @@ import { TextField } from '../ui/TextField';
 import { useForm } from '../ui/useForm';
 import { SignedInAs } from './SignedInAs';
 
+// A deletion takes the profile first, and the sign-in a moment later.
+const DELETION_TIME = 3000;
+
 export function NameScreen() {
+    const invitedAs = useMyInvites().data?.find((invite) => invite.name)?.name ?? '';
     const form = useForm({
-        initial: { displayName: '' },
+        initial: { displayName: null },
+        toInput: ({ displayName }) => ({ displayName: displayName ?? invitedAs }),
         schema: profileSchema,
-        onSubmit: ({ displayName }) => createProfile(displayName),
+        onSubmit: async ({ displayName }) => !(await signOutIfDeleted()) && createProfile(displayName),
     });
+
+    useEffect(() => {
+        const timer = setTimeout(signOutIfDeleted, DELETION_TIME);
+        return () => clearTimeout(timer);
+    }, []);
+
     return (
         <WelcomeScreen title="Your name" eyebrow="Nice to meet you" headline="Say hello">
             <TextField
@@ -21,6 +35,7 @@ export function NameScreen() {
                 autoCapitalize="words"
                 onSubmit={form.submit}
                 {...form.field('displayName')}
+                value={form.values.displayName ?? invitedAs}
             />
             <Button title="Continue" onPress={form.submit} />
             <SignedInAs />

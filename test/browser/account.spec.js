@@ -23,6 +23,9 @@ test('after deleting an account, no document holds the name or the address', asy
     const photoKey = async () => (await world.read(`members/${person.id}`)).photoKey;
     await expect.poll(photoKey).not.toBeNull();
     const portrait = await photoKey();
+    const otherDevice = await atDesk(person, '/communities');
+    await otherDevice.sees('Harbour Food Bank');
+    otherDevice.expectRefusal();
 
     await leaver.link(/^Delete my account/).click();
     await leaver.sees('What you wrote is deleted');
@@ -34,7 +37,9 @@ test('after deleting an account, no document holds the name or the address', asy
     await expectRemoved(portrait);
     expect(await documentsHolding(person.name, person.email)).toEqual([]);
     expect(await hasSignIn(person)).toBe(false);
-    await expect.poll(() => leaver.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(person.id);
+    await otherDevice.sees('Send me a link');
+    for (const { page } of [leaver, otherDevice])
+        await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(person.id);
 });
 
 test('a sole admin hands over, and is told which community goes with them', async ({ world, atDesk }) => {

@@ -36,6 +36,17 @@ test('check 1: a new account creates a community and lands on its empty wall as 
     await again.sees('No posts yet');
 });
 
+test('an invitee is offered their name, and told what they are joining', async ({ world, onPhone }) => {
+    const invitee = { email: uniqueEmail('pat'), name: 'Pat Quinn' };
+    const { invites } = await world.as(world.omar, 'invitePeople', { people: [invitee] });
+    const pat = await onPhone(invitee, `/join/${invites[0].code}`);
+    await expect(pat.field('Your name')).toHaveValue('Pat Quinn');
+    await pat.press('Continue');
+    await pat.sees('Harbour Food Bank');
+    await pat.press('Join');
+    await pat.sees('No posts yet');
+});
+
 test('a link to a screen survives sign-in, also when the mailed link is pasted', async ({ world, atDesk }) => {
     const vera = await atDesk(null, world.href(`groups/${world.crew}`));
     const link = await askForLink(vera, world.vera.email);
@@ -81,16 +92,16 @@ test('a link for someone else offers to switch, and leaves nothing of the first 
     atDesk,
 }) => {
     const link = await askForLink(await atDesk(null, '/'), world.wen.email);
-    const device = await onPhone(world.ada, world.href());
-    await device.hasSaved(world.ada.email);
+    const device = await onPhone(world.omar, world.href());
+    await device.hasSaved(world.omar.email);
     await device.page.goto(link);
-    await device.sees(`You are signed in as ${world.ada.email}`);
+    await device.sees(`You are signed in as ${world.omar.email}`);
     await device.press('Switch account');
     await device.field('E-mail address').fill(world.wen.email);
     await device.press('Finish signing in');
     await device.sees(`Signed in as ${world.wen.email}`);
     expect(await device.page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
-        new RegExp(`${world.ada.id}|${world.ada.email}`),
+        new RegExp(`${world.omar.id}|${world.omar.email}`),
     );
 });
 
