@@ -57,6 +57,9 @@ function Checklist() {
     const total = Object.keys(STEPS).length;
     const count = Object.values(done).filter(Boolean).length;
     if (hidden.value || hasEvents === undefined || count === total) return null;
+
+    // Once the community is under way, what is done makes room for the wall.
+    const shown = Object.keys(STEPS).filter((name) => count === 1 || !done[name]);
     return (
         <Card>
             <View className="-mr-2.5 -mt-2.5 flex-row items-center">
@@ -70,8 +73,8 @@ function Checklist() {
             </View>
             <Meter parts={[{ tone: 'accent', value: count }]} total={total} />
             <View className="-mb-2 mt-3.5">
-                {Object.entries(STEPS).map(([name, step]) => (
-                    <Step key={name} step={step} isDone={done[name]} />
+                {shown.map((name) => (
+                    <Step key={name} step={STEPS[name]} isDone={done[name]} />
                 ))}
             </View>
         </Card>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '../../functions/domain/limits';
 import { POLL_OPTIONS } from '../../functions/domain/polls';
@@ -18,8 +19,15 @@ export const BLANK_POLL = { question: '', options: ['', ''], multiChoice: false,
 const inThreeDays = () => ({ ...wallClockOf(Date.now() + 3 * DAY, deviceZone()), time: '18:00' });
 
 function OptionsField({ value: options, onChange, error }) {
+    const [addedIndex, setAddedIndex] = useState(null);
     const rename = (index, label) => onChange(options.map((old, place) => (place === index ? label : old)));
     const remove = (index) => onChange(options.filter((_, place) => place !== index));
+
+    function add() {
+        setAddedIndex(options.length);
+        onChange([...options, '']);
+    }
+
     return (
         <Field label="Options" error={error} hint="Options and anonymity can’t be changed once the poll is posted.">
             {options.map((label, index) => (
@@ -29,6 +37,7 @@ function OptionsField({ value: options, onChange, error }) {
                     placeholder={`Option ${index + 1}`}
                     value={label}
                     error={error}
+                    autoFocus={index === addedIndex}
                     onChange={(next) => rename(index, next)}
                     trailing={
                         options.length > POLL_OPTIONS.min && (
@@ -44,7 +53,7 @@ function OptionsField({ value: options, onChange, error }) {
                 />
             ))}
             {options.length < POLL_OPTIONS.max && (
-                <TextButton title="Add an option" className="self-start" onPress={() => onChange([...options, ''])} />
+                <TextButton title="Add an option" className="self-start" onPress={add} />
             )}
         </Field>
     );

@@ -26,7 +26,7 @@ export function Byline({ post }) {
     const author = directory.person(post.authorId);
     const facts = [formatAgo(post.createdAt, useNow()), wallsOf(post, groups), post.editedAt && 'Edited'];
     return (
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <Touchable
                 href={hrefTo(`roster/${author.id}`)}
                 className="min-h-11 shrink grow basis-40 flex-row items-center gap-2.5 rounded-xl"

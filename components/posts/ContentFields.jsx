@@ -21,6 +21,7 @@ export function ContentFields({ form, children }) {
             <FieldError error={photos.error} />
             <View className="flex-row flex-wrap items-center gap-2.5">
                 <AddPhotoButton
+                    inWords
                     room={LIMITS.photos - photos.value.length}
                     onAdd={(added) => photos.onChange([...photos.value, ...added])}
                 />

@@ -15,6 +15,7 @@ import { Button } from '../ui/Button';
 import { DraftNotice } from '../ui/DraftNotice';
 import { Page } from '../ui/Page';
 import { SubmitButton } from '../ui/SubmitButton';
+import { toast } from '../ui/toast';
 import { useForm } from '../ui/useForm';
 import { ContentFields } from './ContentFields';
 import { hasGroup, hasTarget, useTargets } from './useTargets';
@@ -48,6 +49,8 @@ function Composer({ targets, groupId }) {
         async onSubmit(post, postId) {
             await publishPost(postId, post);
             knock();
+            // On a phone the wall begins below the fold.
+            toast.done('Your post is on its way');
             exit.back(parent);
         },
     });
