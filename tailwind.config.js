@@ -1,3 +1,4 @@
+const { fontScale } = require('nativewind/theme');
 const defaultTheme = require('tailwindcss/defaultTheme');
 const { palette } = require('./utils/palette');
 
@@ -10,6 +11,13 @@ const tokens = Object.keys(palette.light).map((name) => [name, `rgb(var(--${name
 const spacing = Object.entries(defaultTheme.spacing).map(([step, size]) => [
     step,
     size.endsWith('rem') ? `${step * 4}px` : size,
+]);
+
+// A row wraps sooner as its text grows. On a phone a rem is fixed, so the scale is asked for.
+const isForPhone = ['ios', 'android'].includes(process.env.NATIVEWIND_OS);
+const flexBasis = [18, 27, ...Object.keys(defaultTheme.spacing).filter(Number)].map((step) => [
+    step,
+    isForPhone ? fontScale(step * 4) : `${step / 4}rem`,
 ]);
 
 module.exports = {
@@ -25,8 +33,7 @@ module.exports = {
             'grotesk-bold': ['SpaceGrotesk_700Bold', 'system-ui', 'sans-serif'],
         },
         extend: {
-            // A row wraps sooner as its text grows.
-            flexBasis: defaultTheme.spacing,
+            flexBasis: Object.fromEntries(flexBasis),
             borderRadius: { xl: '12px', '2xl': '16px', card: '28px' },
             maxWidth: { column: '760px', wide: '1120px' },
         },

@@ -18,15 +18,15 @@ export function PollOption({ poll, optionId, results, checked, disabled, onPress
             onPress={onPress}
             className={`min-h-[60px] justify-center gap-1.5 rounded-2xl border bg-page px-3.5 py-2.5 ${checked ? 'border-accent' : 'border-line'}`}
         >
-            <View className="flex-row items-center gap-2">
+            <View className="flex-row flex-wrap items-center justify-end gap-x-2">
                 {(checked || !disabled) && (
                     <Icon name={MARKS[role][Number(checked)]} tone={checked ? 'accent' : 'soft'} />
                 )}
-                <Text variant="strong" className="flex-1">
+                <Text variant="strong" className="shrink grow basis-24">
                     {poll.options[optionId]}
                 </Text>
                 {results && (
-                    <View className="max-w-[45%] flex-row flex-wrap items-center justify-end gap-x-2">
+                    <View className="flex-row items-center gap-2">
                         <Text variant="small" tone="soft">
                             {plural(results.counts[optionId], 'vote')}
                         </Text>

@@ -2,14 +2,18 @@ import { ScrollView, View } from 'react-native';
 import { useIsDesk } from '../../context/useIsDesk';
 import { formatCount } from '../../functions/domain/words';
 import { Text } from './Text';
+import { textScale } from './textScale';
 import { Touchable } from './Touchable';
+
+const WIDEST = 256;
 
 export function Chip({ title, selected, role = 'radio', tight = false, ...props }) {
     return (
         <Touchable
             role={role}
             aria-checked={selected}
-            className="min-h-11 max-w-80 justify-center rounded-full"
+            className="min-h-11 shrink justify-center rounded-full"
+            style={{ maxWidth: WIDEST * textScale() }}
             {...props}
         >
             <View

@@ -11,16 +11,16 @@ export function ConfirmDialog() {
     const { title, consequence, action, keep = 'Go back', tone = 'bad', answer } = question;
     return (
         <Dialog label={title} width={420} onClose={() => answer(false)}>
-            <ScrollView contentContainerClassName="gap-2 p-6">
+            <ScrollView className="shrink grow-0" contentContainerClassName="gap-2 px-6 pt-6">
                 <Text variant="heading" level={2}>
                     {title}
                 </Text>
                 <Text tone="soft">{consequence}</Text>
-                <View className="mt-4 flex-row flex-wrap gap-2">
-                    <Button title={keep} look="outline" className="grow" onPress={() => answer(false)} />
-                    <Button title={action} tone={tone} className="grow" onPress={() => answer(true)} />
-                </View>
             </ScrollView>
+            <View className="flex-row flex-wrap gap-2 p-6">
+                <Button title={keep} look="outline" className="grow" onPress={() => answer(false)} />
+                <Button title={action} tone={tone} className="grow" onPress={() => answer(true)} />
+            </View>
         </Dialog>
     );
 }

@@ -15,7 +15,7 @@ export function DateTimeField({ label, value, onChange, error, hint, note, dateO
         <Field label={label} error={error} hint={hint} note={note}>
             <View className="flex-row flex-wrap items-center gap-2.5">
                 <ClockBox {...box('date')} className="grow basis-36" />
-                {!dateOnly && <ClockBox {...box('time')} className="grow basis-[6.75rem]" />}
+                {!dateOnly && <ClockBox {...box('time')} className="grow basis-27" />}
             </View>
         </Field>
     );

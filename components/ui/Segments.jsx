@@ -15,7 +15,7 @@ export function Segments({ label, options, value, onChange, disabled = false }) 
                         aria-checked={selected}
                         disabled={disabled}
                         onPress={() => onChange(option.value)}
-                        className={`min-h-11 shrink grow basis-[4.5rem] items-center justify-center rounded-2xl px-2 ${selected ? 'bg-fill-blue' : ''}`}
+                        className={`min-h-11 shrink grow basis-18 web:min-w-min items-center justify-center rounded-2xl px-2 ${selected ? 'bg-fill-blue' : ''}`}
                     >
                         <Text
                             variant="smallStrong"
