@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useConfirm } from '../../context/DialogContext';
 import { deleteAlbum } from '../../data/albums';
-import { plural } from '../../functions/domain/words';
+import { excerpt, plural } from '../../functions/domain/words';
 import { useExit } from '../shell/useExit';
 import { MenuButton } from '../ui/Menu';
 import { AlbumEditor } from './AlbumEditor';
@@ -14,7 +14,8 @@ export function AlbumMenu({ album }) {
     async function remove() {
         const photos = album.photoCount > 0 ? ` and its ${plural(album.photoCount, 'photo')}` : '';
         const consequence = `The album${photos} will be deleted for everyone. This can’t be undone.`;
-        if (!(await confirm({ title: `Delete ${album.title}?`, consequence, action: 'Delete album' }))) return;
+        if (!(await confirm({ title: `Delete ${excerpt(album.title, 40)}?`, consequence, action: 'Delete album' })))
+            return;
         await deleteAlbum(album.id);
         exit.back('albums');
     }

@@ -42,7 +42,7 @@ export function BubbleMenu({ remark, isMine, title, path, items = [], className,
             {isOpen && (
                 <MenuSheet
                     title={title}
-                    items={[remark.body !== '' && copy, ...items, report.menuItem]}
+                    items={[remark.body !== '' && copy, report.menuItem, ...items]}
                     onClose={() => setOpen(false)}
                 />
             )}

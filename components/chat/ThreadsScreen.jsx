@@ -1,7 +1,6 @@
 import { partition } from 'es-toolkit/array';
-import { router, useGlobalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
-import { useIsDesk } from '../../context/useIsDesk';
 import { useNow } from '../../context/useNow';
 import { useMembership } from '../../data/membership';
 import { useConversations } from '../../data/messages';
@@ -13,6 +12,7 @@ import { STAMPS_KEPT } from '../../functions/domain/unread';
 import { fold, search } from '../../functions/domain/words';
 import { PersonSheet } from '../members/PeopleSheet';
 import { TopScreen } from '../shell/TopScreen';
+import { useOpenId } from '../shell/useOpenId';
 import { List } from '../ui/List';
 import { EmptyState, NoMatches } from '../ui/states';
 import { SearchBox } from '../ui/TextField';
@@ -60,8 +60,7 @@ function eyebrowFor(unread) {
 export function ThreadsScreen() {
     const membership = useMembership();
     const conversations = useConversations();
-    const { thread: openId } = useGlobalSearchParams();
-    const isDesk = useIsDesk();
+    const openId = useOpenId();
     const now = useNow();
     const [query, setQuery] = useState('');
     const [picking, setPicking] = useState(false);
@@ -81,7 +80,7 @@ export function ThreadsScreen() {
                 header={<SearchBox label="Search chats and people" value={query} onChange={setQuery} />}
                 empty={<NoMatches />}
                 footer={confirmed && !isSearching && data?.[0].lastAt === 0 && NOTHING_SAID}
-                renderItem={(thread) => <ThreadRow thread={thread} isOpen={isDesk && thread.id === openId} now={now} />}
+                renderItem={(thread) => <ThreadRow thread={thread} isOpen={thread.id === openId} now={now} />}
             />
             {picking && <NewMessageSheet onClose={() => setPicking(false)} />}
         </TopScreen>

@@ -18,7 +18,8 @@ import { useForm } from '../ui/useForm';
 
 const REASONS = Object.entries(REPORT_REASONS).map(([value, label]) => ({ value, label }));
 
-function ReportForm({ path, thing, onClose }) {
+function ReportForm({ path, onClose }) {
+    const thing = thingAt(path);
     const form = useForm({
         initial: { path, reason: null, note: '' },
         schema: reportSchema,
@@ -36,7 +37,7 @@ function ReportForm({ path, thing, onClose }) {
             footer={<SubmitButton form={form} title="Send report" />}
         >
             <Text variant="small" tone="soft">
-                Organizers and admins will see this one {thing}, and that you reported it. Its author never learns who
+                Organizers and admins will see this one {thing}, and that you reported it. Its author is not told who
                 did.
             </Text>
             <Field label="What is wrong?" error={form.errors.reason}>
@@ -49,12 +50,11 @@ function ReportForm({ path, thing, onClose }) {
 
 export function ReportSheet({ path, authorId, onClose }) {
     const { me, directory } = useMembership();
-    const thing = thingAt(path);
     const organizerIds = directory.active.filter(isOrganizer).map(({ id }) => id);
     const objection = reportObjection(organizerIds, authorId);
-    if (!objection) return <ReportForm path={path} thing={thing} onClose={onClose} />;
+    if (!objection) return <ReportForm path={path} onClose={onClose} />;
     return (
-        <Sheet title={`This ${thing} can’t be reported`} onClose={onClose}>
+        <Sheet title="Nobody to report to" onClose={onClose}>
             <Notice tone="warn" icon="flag-outline" text={objection} />
             <Text>
                 You can write to {directory.person(authorId).name} about it, or block their direct messages in that

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useMembership } from '../../data/membership';
 import { hrefTo } from '../../data/session';
+import { isOverdue } from '../../functions/domain/taskProgress';
 import { REMINDERS } from '../../functions/domain/tasks';
 import { PersonRow } from '../members/PersonRow';
 import { AvatarStack } from '../ui/Avatar';
@@ -22,7 +23,7 @@ export function TaskFacts({ task, now }) {
             {task.dueAt !== null && (
                 <Row
                     divided={false}
-                    leading={<IconTile name="time-outline" />}
+                    leading={<IconTile name="time-outline" tone={isOverdue(task, now) ? 'bad' : 'accent'} />}
                     title={dueLineOf(task, now)}
                     detail={reminder ? `Reminder ${reminder.toLowerCase()}` : 'No reminder'}
                 />

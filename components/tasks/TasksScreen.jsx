@@ -1,9 +1,9 @@
-import { useGlobalSearchParams } from 'expo-router';
-import { use, useState } from 'react';
+import { useState } from 'react';
 import { useMembership } from '../../data/membership';
 import { hrefTo } from '../../data/session';
 import { GroupFilter } from '../groups/GroupFilter';
-import { InPaneContext, TopScreen } from '../shell/TopScreen';
+import { TopScreen } from '../shell/TopScreen';
+import { useOpenId } from '../shell/useOpenId';
 import { Button } from '../ui/Button';
 import { Segments } from '../ui/Segments';
 import { EmptyState } from '../ui/states';
@@ -12,8 +12,7 @@ import { TaskList } from './TaskList';
 export function TasksScreen() {
     const { can, isOrganizer, reachableGroups } = useMembership();
     const [scope, setScope] = useState({ mine: !isOrganizer });
-    const openId = useGlobalSearchParams().task;
-    const inPane = use(InPaneContext);
+    const openId = useOpenId();
     const { mine } = scope;
     const group = reachableGroups.find(({ id }) => id === scope.groupId);
     const create = can('createTasks') && { label: 'New task', href: hrefTo('tasks/new') };
@@ -49,7 +48,7 @@ export function TasksScreen() {
         >
             <TaskList
                 scope={{ mine, groupId: group?.id }}
-                selectedId={inPane && openId}
+                selectedId={openId}
                 header={
                     <Segments
                         label="Whose tasks"

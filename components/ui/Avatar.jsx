@@ -44,9 +44,9 @@ export function Avatar({ person, size = 40 }) {
 export function AvatarStack({ people, max = 3 }) {
     if (people.length === 0) return null;
     return (
-        <View className="flex-row pl-2">
+        <View className="flex-row pl-1">
             {people.slice(0, max).map((person) => (
-                <View key={person.id} className="-ml-2.5 rounded-full border-2 border-card">
+                <View key={person.id} className="-ml-1.5 rounded-full border-2 border-card">
                     <Avatar person={person} size={27} />
                 </View>
             ))}

@@ -5,7 +5,7 @@ import { Touchable } from './Touchable';
 export function Card({ selected = false, className = '', ...props }) {
     const edge = selected ? 'border-2 border-fill-blue p-[15px]' : 'border border-line p-[16px]';
     const Box = props.href || props.onPress ? Touchable : View;
-    return <Box className={`rounded-card bg-card ${edge} ${className}`} {...props} />;
+    return <Box className={`rounded-card bg-card web:!-outline-offset-2 ${edge} ${className}`} {...props} />;
 }
 
 /** A card of rows, which bring their own space above and below. */

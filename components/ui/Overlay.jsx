@@ -24,7 +24,7 @@ export function Overlay({ label, onClose, children }) {
             aria-label={label}
             onRequestClose={onClose}
         >
-            <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50">
+            <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50 dark:bg-black/75">
                 {children}
             </KeyboardAvoidingView>
             <ToastHost inOverlay />

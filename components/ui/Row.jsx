@@ -46,7 +46,10 @@ export function Row({
     const Main = isPressed ? Touchable : View;
     return (
         <View className={`flex-row items-center gap-2 ${divided ? 'border-t border-line' : ''}`}>
-            <Main className="min-h-[52px] flex-1 flex-row items-center gap-3 rounded-xl py-2.5" {...press}>
+            <Main
+                className="min-h-[52px] flex-1 flex-row items-center gap-3 rounded-xl py-2.5 web:-mx-2 web:px-2 web:!-outline-offset-2"
+                {...press}
+            >
                 {leading}
                 <Abreast trailing={trailing}>
                     <Text variant="strong" tone={tone} numberOfLines={2}>

@@ -5,6 +5,7 @@ import { IconButton } from './IconButton';
 import { Dialog } from './Overlay';
 import { Column, PageContext } from './Page';
 import { Text } from './Text';
+import { useFirstField } from './useFirstField';
 
 const SlidingPanel = deferred(() => import('./gestures'), 'SlidingPanel');
 
@@ -19,12 +20,13 @@ export function Sheet({ title, onClose, footer, holdsList = false, children }) {
     const { width, height } = useWindowDimensions();
     // Chosen once, since turning the device would otherwise drop what the sheet holds.
     const [isWide] = useState(width >= TABLET_WIDTH);
+    const bar = useFirstField();
     const Frame = isWide ? Dialog : SlidingPanel;
     return (
         <Frame label={title} onClose={onClose}>
             <PageContext value={SHEET_PAGE}>
-                <View className="flex-row items-center gap-3 py-2 pl-5 pr-3">
-                    <Text variant="heading" level={2} numberOfLines={2} inBar className="flex-1">
+                <View ref={bar} className="flex-row items-center gap-3 py-2 pl-5 pr-3">
+                    <Text variant="heading" level={2} numberOfLines={2} inBar className="flex-1 py-2">
                         {title}
                     </Text>
                     <IconButton icon="close" label="Close" look="bare" onPress={onClose} />

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useIsDesk } from '../../context/useIsDesk';
 import { Icon } from './Icon';
 import { FLOATING } from './shadows';
 import { Text } from './Text';
@@ -32,5 +33,6 @@ const CARDS = {
 /** The host that was mounted last shows the toasts. An overlay has its own, and hands its toast on as it closes. */
 export function ToastHost({ inOverlay = false }) {
     useEffect(() => (inOverlay ? resumeToast : undefined), [inOverlay]);
-    return <Toast config={CARDS} topOffset={useSafeAreaInsets().top + 68} />;
+    const belowBar = useIsDesk() ? 12 : 68;
+    return <Toast config={CARDS} topOffset={useSafeAreaInsets().top + belowBar} />;
 }

@@ -35,6 +35,7 @@ test('planning, answering, posting, ticking and chatting work by keyboard alone'
     await reach(omar.link('New event'), ENTER);
     await reach(omar.field('Title'), { type: 'Open day' });
     await reach(omar.button(/^Invite:/), ENTER);
+    await expect(omar.dialog().locator('input')).toBeFocused();
     await reach(omar.role('checkbox', /^Omar/), SPACE);
     await keyboard.press('Escape');
     await expect(omar.button(/^Invite:/)).toBeFocused();

@@ -51,6 +51,7 @@ test('a post is formatted, kept as a draft, published, discussed, edited and del
     await omar.press('Preview');
     await expect(omar.text('boots')).toHaveCSS('font-family', /Bold/);
     await omar.press('Post to 2 people');
+    await omar.sees('Your post is on its way');
 
     await expect(postOf(vera, 'Bring boots')).toContainText(/Omar Haddad.*Saturday Crew/);
     await vera.link('Notifications, 1 new').click();
