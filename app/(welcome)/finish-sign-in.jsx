@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useFreshHistory } from '../../components/shell/useFreshHistory';
 import { deferred } from '../../components/ui/deferred';
 import { safeNext } from '../../utils/links';
 
@@ -6,5 +7,6 @@ const FinishSignInScreen = deferred(() => import('../../components/welcome/scree
 
 export default function FinishSignInRoute() {
     const { oobCode = '', next } = useLocalSearchParams();
+    useFreshHistory();
     return <FinishSignInScreen key={oobCode} oobCode={oobCode} next={safeNext(next)} />;
 }

@@ -1,5 +1,6 @@
 import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { redirectSystemPath } from '../../app/+native-intent';
 import { backend, openApp, press, sees, type } from '../support/native/app';
@@ -7,12 +8,20 @@ import { backend, openApp, press, sees, type } from '../support/native/app';
 const deviceTokensOf = (person) => backend.readAll(backend.userRef(person.id).collection('deviceTokens'));
 const promoteWen = (world) => world.as(world.ada, 'changeRole', { userId: world.wen.id, role: 'organizer' });
 
-test('a visitor asks for a sign-in link', async () => {
+test('a visitor signs in by a link that opens over the sign-in screen, and Back never leads there', async () => {
     const email = backend.uniqueEmail();
     await openApp(null, '/');
     await type('E-mail address', email);
     await press('Send me a link');
     await sees(`We sent a link to ${email}`);
+
+    const path = await backend.signInLinkFor(email, '/');
+    await act(() => router.navigate(redirectSystemPath({ path })));
+    await press('Finish signing in');
+    await type('Your name', 'Pat Quinn');
+    await press('Continue');
+    await sees('Create a community');
+    expect(router.canGoBack()).toBe(false);
 });
 
 test('a mailed link that opens the closed app leads to the finishing screen', () => {
