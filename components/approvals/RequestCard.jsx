@@ -45,7 +45,7 @@ export function RequestCard({ request, selected, now }) {
             <StepBar request={request} />
             <View className="flex-row flex-wrap items-center gap-2">
                 <AvatarStack people={approverIdsOf(request).map(directory.person)} />
-                <Text variant="small" tone="soft" numberOfLines={1} className="min-w-16 flex-1">
+                <Text variant="small" tone="soft" numberOfLines={1} className="shrink grow basis-20">
                     {request.status === 'pending' ? progressOf(request) : request.templateName}
                 </Text>
                 <Tag label={label} tone={tone} />

@@ -6,13 +6,12 @@ import { hrefTo } from '../../data/session';
 import { decisionObjection, withdrawalObjection } from '../../functions/domain/approvals';
 import { MessageButton } from '../chat/MessageButton';
 import { AttachmentList } from '../photos/AttachmentList';
-import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { DetailScreen, DetailTitle, UnloadedScreen } from '../shell/DetailScreen';
 import { Button } from '../ui/Button';
 import { Markdown } from '../ui/Markdown';
 import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
 import { Tag } from '../ui/Tag';
-import { Text } from '../ui/Text';
 import { DecisionBar } from './DecisionBar';
 import { standingOf } from './standing';
 import { Timeline } from './Timeline';
@@ -60,9 +59,7 @@ export function RequestScreen({ approvalId }) {
                         <Tag {...standingOf(request, me)} />
                         <Tag name={request.templateName} tone="soft" />
                     </View>
-                    <Text variant="title" level={1}>
-                        {request.title}
-                    </Text>
+                    <DetailTitle>{request.title}</DetailTitle>
                 </View>
                 {Boolean(request.details) && <Markdown text={request.details} />}
                 {request.attachments.length > 0 && (

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +6,8 @@ import { usePalette } from '../../context/ThemeContext';
 import { useIsDesk } from '../../context/useIsDesk';
 import { AppBadge } from '../notifications/AppBadge';
 import { Boundary } from '../ui/Boundary';
-import { ListPane } from './panes';
+import { KeyboardStart } from './KeyboardStart';
+import { ListPane, waitsBesideList } from './panes';
 import { MORE, TABS } from './sections';
 import { SideRail } from './SideRail';
 import { SyncBanner } from './SyncBanner';
@@ -23,9 +24,12 @@ function RecentScreen({ navigation, route, children }) {
             return !routes.slice(0, -MOUNTED_SCREENS).some(({ key }) => key === route.key);
         },
     );
+    const isFocused = useIsFocused();
+    const isDesk = useIsDesk();
     return (
         isRecent && (
             <View className="stacked-screen flex-1">
+                <KeyboardStart active={isDesk && isFocused && !waitsBesideList(route.name)} />
                 <Boundary>{children}</Boundary>
             </View>
         )

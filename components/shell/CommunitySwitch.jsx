@@ -5,7 +5,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Unseen } from '../ui/Unseen';
 
-export function CommunitySwitch() {
+export function CommunitySwitch({ lines = 1 }) {
     const { community } = useMembership();
     return (
         <Touchable
@@ -14,7 +14,7 @@ export function CommunitySwitch() {
             className="min-h-11 shrink flex-row items-center gap-2.5 rounded-2xl"
         >
             <CommunityMark name={community.name} />
-            <Text variant="strong" numberOfLines={1} className="shrink">
+            <Text variant="strong" numberOfLines={lines} className="shrink">
                 {community.name}
             </Text>
             <Unseen>switch community</Unseen>

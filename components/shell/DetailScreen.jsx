@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsDesk } from '../../context/useIsDesk';
+import { useIsDesk, useIsWideDesk } from '../../context/useIsDesk';
 import { Glow } from '../ui/Glow';
 import { IconButton } from '../ui/IconButton';
 import { Column, Page, PageContext } from '../ui/Page';
@@ -9,6 +9,8 @@ import { Text } from '../ui/Text';
 import { PageTitle } from './PageTitle';
 import { SyncBanner } from './SyncBanner';
 import { useExit } from './useExit';
+
+const LONG_TITLE = 70;
 
 /**
  * A screen below a section's first. Its bar holds Back, a `label` (or a `heading` of its own) and `actions`; its child
@@ -29,10 +31,11 @@ export function DetailScreen({
 }) {
     const exit = useExit();
     const isDesk = useIsDesk();
+    const isWideDesk = useIsWideDesk();
     const insets = useSafeAreaInsets();
     const page = {
         masthead: null,
-        column: `${wide ? 'max-w-wide' : 'max-w-column'} ${isDesk ? 'px-8' : 'px-4'}`,
+        column: `${wide ? 'max-w-wide' : 'max-w-column'} ${isWideDesk ? 'px-8' : 'px-4'}`,
         bottomSpace: 24 + (footer ? 0 : insets.bottom),
     };
     return (
@@ -53,7 +56,12 @@ export function DetailScreen({
                     )}
                     <View className="flex-1">
                         {heading ?? (
-                            <Text variant="label" tone="accent" level={title ? undefined : 1}>
+                            <Text
+                                variant="label"
+                                tone="accent"
+                                level={title ? undefined : 1}
+                                numberOfLines={title ? 1 : 2}
+                            >
                                 {label}
                             </Text>
                         )}
@@ -69,6 +77,16 @@ export function DetailScreen({
                 )}
             </PageContext>
         </KeyboardAvoidingView>
+    );
+}
+
+/** A detail screen's level 1 heading. A long one is set smaller where it would fill the screen. */
+export function DetailTitle({ children, ...text }) {
+    const fits = useIsWideDesk() || children.length <= LONG_TITLE;
+    return (
+        <Text variant={fits ? 'title' : 'heading'} level={1} {...text}>
+            {children}
+        </Text>
     );
 }
 

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useMembership } from '../../data/membership';
 import { hrefTo } from '../../data/session';
 import { ROLE_NAMES } from '../../functions/domain/permissions';
@@ -12,14 +12,18 @@ import { Unseen } from '../ui/Unseen';
 import { CommunitySwitch } from './CommunitySwitch';
 import { INBOX, MORE, TABS, useBadges, useCommunitySections, useCurrentSection } from './sections';
 
+// In a lower window the last sections would be out of sight.
+const FULL_HEIGHT = 750;
+
 function RailLink({ section: { path, label, icon, fill = MORE.fill }, active, badge }) {
+    const isLow = useWindowDimensions().height < FULL_HEIGHT;
     const tone = active ? 'white' : 'soft';
     return (
         <Touchable
             href={hrefTo(path)}
             label={withBadge(label, badge)}
             aria-current={active ? 'page' : undefined}
-            className={`min-h-11 flex-row items-center gap-3 rounded-full px-3.5 ${active ? fill : 'hover:bg-well'}`}
+            className={`${isLow ? 'min-h-9' : 'min-h-11'} flex-row items-center gap-3 rounded-full px-3.5 ${active ? fill : 'hover:bg-well'}`}
         >
             <Icon name={active ? icon : `${icon}-outline`} tone={tone} />
             <Text variant="strong" tone={tone} className="flex-1">
@@ -45,7 +49,7 @@ export function SideRail() {
             className="w-[13.5rem] max-w-[30%] xl:w-[15.75rem] border-r border-line bg-card"
         >
             <View className="px-3.5 pb-3 pt-4">
-                <CommunitySwitch />
+                <CommunitySwitch lines={2} />
             </View>
             <ScrollView contentContainerClassName="gap-0.5 px-3.5 py-1">
                 {[...TABS, INBOX].map(link)}

@@ -37,7 +37,7 @@ export function TopScreen({ section, title, eyebrow, headline, actions, create, 
     );
     const page = {
         masthead: isDesk ? <View className="pt-2.5">{masthead}</View> : masthead,
-        column: `${wide ? 'max-w-wide' : 'max-w-column'} ${inPane ? 'px-5' : isDesk ? 'px-8' : 'px-4'}`,
+        column: `${wide ? 'max-w-wide' : 'max-w-column'} ${isDesk && !inPane ? 'px-8' : 'px-4'}`,
         bottomSpace: insets.bottom + (isDesk ? 32 : DOCK_SPACE),
     };
 

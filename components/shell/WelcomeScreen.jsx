@@ -52,10 +52,10 @@ export function WelcomeScreen({ title, eyebrow, headline, children }) {
                 </View>
                 <ScrollView
                     keyboardShouldPersistTaps="handled"
-                    contentContainerClassName={`grow items-center px-5 py-8 ${isDesk ? 'justify-center' : ''}`}
+                    contentContainerClassName={`grow items-center px-5 ${isDesk ? 'justify-center py-8' : 'py-5'}`}
                 >
                     <View className="w-full max-w-[440px] gap-4" style={{ paddingBottom: insets.bottom }}>
-                        <View className="mb-6 flex-row flex-wrap items-center gap-2.5">
+                        <View className={`flex-row flex-wrap items-center gap-2.5 ${isDesk ? 'mb-6' : ''}`}>
                             <Mark size={44} />
                             <Headline lead="Good" accent="turn" />
                         </View>

@@ -1,9 +1,10 @@
-import { useGlobalSearchParams } from 'expo-router';
+import { useGlobalSearchParams, useSegments } from 'expo-router';
 import { View } from 'react-native';
 import { useIsDesk } from '../../context/useIsDesk';
 import { deferred } from '../ui/deferred';
 import { Glow } from '../ui/Glow';
 import { EmptyState } from '../ui/states';
+import { KeyboardStart } from './KeyboardStart';
 import { PageTitle } from './PageTitle';
 import { useCurrentSection } from './sections';
 import { InPaneContext } from './TopScreen';
@@ -57,12 +58,18 @@ const PANES = {
     },
 };
 
+/** Whether a route is such a section's first, where at a desk there is only the list to work in. */
+export const waitsBesideList = (routeName) => routeName.replace('/index', '') in PANES;
+
 export function ListPane() {
-    const pane = PANES[useCurrentSection()];
+    const section = useCurrentSection();
+    const isAtStart = useSegments().at(-1) === section;
+    const pane = PANES[section];
     const params = useGlobalSearchParams();
     if (!pane) return null;
     return (
-        <View className="w-[36%] min-w-[384px] max-w-[420px] border-r border-line">
+        <View key={section} className="w-[36%] min-w-[396px] max-w-[420px] border-r border-line">
+            <KeyboardStart active={isAtStart} />
             <InPaneContext value>
                 <OpenIdContext value={params[pane.param]}>
                     <pane.Screen />

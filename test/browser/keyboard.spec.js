@@ -33,6 +33,9 @@ test('planning, answering, posting, ticking and chatting work by keyboard alone'
 
     await reach(omar.link('Events'), ENTER);
     await reach(omar.link('New event'), ENTER);
+    await expect(omar.field('Title')).toBeVisible();
+    await keyboard.press('Tab');
+    await expect(omar.button('Back'), 'the focus has skipped the rest of the list').toBeFocused();
     await reach(omar.field('Title'), { type: 'Open day' });
     await reach(omar.button(/^Invite:/), ENTER);
     await expect(omar.dialog().locator('input')).toBeFocused();
