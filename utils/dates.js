@@ -3,8 +3,8 @@ import { DAY, HOUR, MINUTE } from '../functions/domain/time';
 
 const SHAPES = {
     time: { hour: 'numeric', minute: '2-digit' },
-    timeWithZone: { hour: 'numeric', minute: '2-digit', timeZoneName: 'short' },
     weekday: { weekday: 'short' },
+    weekdayLetter: { weekday: 'narrow' },
     longWeekday: { weekday: 'long' },
     shortMonth: { month: 'short' },
     weekdayTime: { weekday: 'short', hour: 'numeric', minute: '2-digit' },

@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 import { DateTile } from './DateTile';
 import { GoingFaces } from './GoingFaces';
 import { StandingTag } from './StandingTag';
-import { describeHours, describeRepeat } from './wording';
+import { describeHours, describeRepeat, isOn } from './wording';
 
 function describeRest(left, { maybe, waiting }) {
     if (left === null) return maybe > 0 && `${formatCount(maybe)} maybe`;
@@ -18,8 +18,8 @@ function describeRest(left, { maybe, waiting }) {
 
 export function EventCard({ event, standing, now, selected }) {
     const counts = countSeats(seatsOf(event));
-    const isOn = event.status === 'scheduled';
-    const left = isOn && now < event.endsAt ? placesLeft(event, counts) : null;
+    const isCancelled = event.status === 'cancelled';
+    const left = isOn(event, now) ? placesLeft(event, counts) : null;
     return (
         <Card href={hrefTo(`events/${event.id}`)} selected={selected} className="gap-2.5">
             <View className="flex-row gap-3">
@@ -27,9 +27,9 @@ export function EventCard({ event, standing, now, selected }) {
                 <View className="flex-1 justify-center">
                     <Text
                         variant="heading"
-                        tone={isOn ? 'ink' : 'soft'}
+                        tone={isCancelled ? 'soft' : 'ink'}
                         numberOfLines={2}
-                        className={isOn ? '' : 'line-through'}
+                        className={isCancelled ? 'line-through' : ''}
                     >
                         {event.title}
                     </Text>
@@ -52,7 +52,7 @@ export function EventCard({ event, standing, now, selected }) {
                     <Text variant="smallStrong" tone="soft">
                         {formatCount(counts.going)}
                     </Text>{' '}
-                    {dotted('going', describeRest(left, counts))}
+                    {isOn(event, now) ? dotted('going', describeRest(left, counts)) : 'signed up'}
                 </Text>
                 <StandingTag event={event} standing={standing} now={now} />
             </View>

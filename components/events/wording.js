@@ -42,6 +42,12 @@ export function describeDistance({ startsAt, endsAt }, now) {
 
 export const isSoon = (instant, now) => daysFrom(now, instant) <= DAYS_NAMED_BY_WEEKDAY;
 
+export const describeDeadline = (deadline, now) =>
+    formatInstant(deadline, isSoon(deadline, now) ? 'weekdayTime' : 'dayTime');
+
+/** Neither cancelled nor over. */
+export const isOn = (event, now) => event.status === 'scheduled' && now < event.endsAt;
+
 export function describeRepeat(repeat) {
     if (!repeat) return null;
     const [each, units] = repeat.pattern === 'weekly' ? ['Weekly', 'weeks'] : ['Monthly', 'months'];

@@ -1,6 +1,8 @@
 import { difference, minBy, union } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { fieldsOf, movedTo, planOf } from './eventPlan.js';
+import { CANCELLED } from './events.js';
+import { manages } from './permissions.js';
 import { datesOf } from './recurrence.js';
 import { daysBetween } from './wallClock.js';
 import { fold } from './words.js';
@@ -93,3 +95,8 @@ const spelling = (location) => fold(location).replace(/[\s.,'-]/g, '');
  */
 export const isRelocated = ({ before, after, isCorrection }) =>
     !isCorrection && spelling(before.location) !== spelling(after.location);
+
+export function managingObjection(member, event) {
+    if (!manages(member, event)) return 'Only organizers and the event’s creator can do this.';
+    return event.status === 'cancelled' ? CANCELLED : null;
+}

@@ -1,5 +1,5 @@
 import { collectionOf, readExisting } from '../core/store.js';
-import { CANCELLED } from '../domain/events.js';
+import { managingObjection } from '../domain/eventRevision.js';
 import { manages } from '../domain/permissions.js';
 import { notAllowed, Refusal } from '../domain/refusal.js';
 
@@ -10,7 +10,7 @@ export const rsvpRef = (communityId, eventId, userId) => collectionOf(communityI
 /** The event that an action names, if the caller may manage it and it is still on. */
 export async function readManagedEvent({ community, member, input }, transaction) {
     const event = await readExisting(eventRef(community.id, input.eventId), 'event', transaction);
-    if (!manages(member, event)) throw notAllowed('Only organizers and the event’s creator can do this.');
-    if (event.status === 'cancelled') throw new Refusal(CANCELLED);
+    const objection = managingObjection(member, event);
+    if (objection) throw manages(member, event) ? new Refusal(objection) : notAllowed(objection);
     return event;
 }

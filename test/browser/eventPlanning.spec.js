@@ -18,6 +18,11 @@ test('check 4: an event that ends before it starts is blocked at its end field',
     await omar.page.reload();
     await expect(omar.field('Title')).toHaveValue('Sorting night');
     await omar.field('Ends time').fill('21:00');
+    await omar.press(/^Reply by/);
+    await omar.choose('1 week before');
+    await expect(omar.dialog()).toContainText('This has passed, so nobody can reply');
+    await omar.choose('The start');
+    await omar.press('Done');
     await omar.button('Invite everyone (5)').dblclick();
     await expect(omar.heading('Sorting night')).toBeVisible();
     expect(await world.readAll('events')).toHaveLength(1);
@@ -43,7 +48,11 @@ test('a browser in New York plans 09:00 in Los Angeles, and screens and notices 
     await omar.role('checkbox', /^Vera/).click();
     await omar.role('checkbox', /^Wen/).click();
     await omar.press('Done · 3 people');
+    await omar.press(/^Reply by/);
+    await omar.choose('1 day before');
+    await omar.press('Done');
     await omar.press('Invite 3 people');
+    await omar.sees(/^Replies close .*Jun 11.*12:00\sPM$/);
     await omar.sees(/12:00\sPM your time$/);
     expect((await world.readAll('events'))[0].startsAt).toBe(Date.UTC(year, 5, 12, 16));
 
@@ -93,6 +102,7 @@ test('a series is previewed, moved with a warning, and cancelled from a date on'
     await omar.press('Event options');
     await omar.press('Cancel event');
     await omar.choose('This and following');
+    await omar.sees(/^2 dates, from Wednesday/);
     await omar.field('Reason').fill('The depot is closed');
     await omar.press('Cancel and tell them');
     await expect(omar.link(/Sorting night.*Cancelled$/)).toHaveCount(2);
@@ -102,6 +112,9 @@ test('a series is previewed, moved with a warning, and cancelled from a date on'
     await expect(vera.link(/^Changed: Sorting night Now Wednesday.*Was Tuesday/)).toHaveCount(1);
     await vera.link(/^Cancelled: Sorting night.*The depot is closed/).click();
     await vera.sees('This event is cancelled');
+    await expect(vera.button('Add to calendar')).toHaveCount(0);
+    await vera.page.goto(`${vera.page.url()}/edit`);
+    await vera.sees('Only organizers and the event’s creator can do this.');
 });
 
 test('more people are invited, a group’s newcomer too, and uninviting warns first', async ({ world, onPhone }) => {
@@ -170,7 +183,7 @@ test('the agenda is filtered, and the calendar finds a day’s events', async ({
     await vera.choose('To answer · 2');
     await expect(vera.link(/To answer$/)).toHaveCount(2);
     await vera.choose('Past');
-    await vera.sees('Harvest drive');
+    await expect(vera.link(/Harvest drive/)).toContainText('0 signed up');
     await vera.choose('Upcoming');
     await vera.press('Filter by group');
     await vera.choose('Saturday Crew');

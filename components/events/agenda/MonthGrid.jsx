@@ -66,8 +66,8 @@ export function MonthGrid({ value, today, countOn, onChange }) {
             </View>
             <View aria-hidden className="flex-row">
                 {weeks[0].map((day) => (
-                    <Text key={day.weekday} variant="tag" tone="soft" numberOfLines={1} className="flex-1 text-center">
-                        {formatDay(day, 'weekday')}
+                    <Text key={day.weekday} variant="tag" tone="soft" className="flex-1 text-center">
+                        {formatDay(day, 'weekdayLetter')}
                     </Text>
                 ))}
             </View>

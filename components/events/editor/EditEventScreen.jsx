@@ -5,10 +5,10 @@ import { editEvent, useSeries } from '../../../data/events';
 import { useMembership } from '../../../data/membership';
 import { useOnline } from '../../../data/network';
 import { planOf, planSchema } from '../../../functions/domain/eventPlan';
-import { isRelocated, revise } from '../../../functions/domain/eventRevision';
+import { isRelocated, managingObjection, revise } from '../../../functions/domain/eventRevision';
 import { fromDateOn } from '../../../functions/domain/events';
 import { plural } from '../../../functions/domain/words';
-import { DetailScreen, UnloadedScreen } from '../../shell/DetailScreen';
+import { DetailScreen, RefusedScreen, UnloadedScreen } from '../../shell/DetailScreen';
 import { useExit } from '../../shell/useExit';
 import { SwitchRow } from '../../ui/Row';
 import { SubmitButton } from '../../ui/SubmitButton';
@@ -78,16 +78,16 @@ function EditFollowing({ event }) {
     return <EditEventForm events={fromDateOn(event, series.data)} scope="following" />;
 }
 
+function Editor({ event, scope }) {
+    const objection = managingObjection(useMembership().me, event);
+    if (objection) return <RefusedScreen label="Edit event" parent={`events/${event.id}`} objection={objection} />;
+    return scope === 'following' ? <EditFollowing event={event} /> : <EditEventForm events={[event]} scope="date" />;
+}
+
 export function EditEventScreen({ eventId, scope }) {
     return (
         <EventGate eventId={eventId} needsLatest>
-            {(event) =>
-                scope === 'following' ? (
-                    <EditFollowing event={event} />
-                ) : (
-                    <EditEventForm events={[event]} scope="date" />
-                )
-            }
+            {(event) => <Editor event={event} scope={scope} />}
         </EventGate>
     );
 }

@@ -12,7 +12,7 @@ import { Page } from '../../ui/Page';
 import { TextField } from '../../ui/TextField';
 import { EventOptions } from './EventOptions';
 import { LocationField } from './LocationField';
-import { withStart } from './planValues';
+import { PASSED, withStart } from './planValues';
 
 /** The fields of `planSchema`: first what every event needs, then the rest folded into rows. */
 export function EventForm({ form, invitePlaceholder, canRepeat, belowLocation }) {
@@ -20,7 +20,7 @@ export function EventForm({ form, invitePlaceholder, canRepeat, belowLocation })
     const now = useNow();
     const startHint = dotted(
         values.timeZone !== deviceZone() && `${zoneCity(values.timeZone)} time`,
-        timesOf(values).startsAt < now && 'This has passed, so nobody can reply',
+        timesOf(values).startsAt < now && PASSED,
     );
     return (
         <Page>
@@ -44,7 +44,7 @@ export function EventForm({ form, invitePlaceholder, canRepeat, belowLocation })
                 limit={LIMITS.longText}
                 {...form.field('details')}
             />
-            <EventOptions form={form} canRepeat={canRepeat} />
+            <EventOptions form={form} now={now} canRepeat={canRepeat} />
         </Page>
     );
 }

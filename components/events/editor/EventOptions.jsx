@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { zoneCity } from '../../../functions/domain/wallClock';
+import { daysBetween, zoneCity } from '../../../functions/domain/wallClock';
 import { plural } from '../../../functions/domain/words';
 import { describePart } from '../../ui/clockParts';
 import { FieldError } from '../../ui/Field';
@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { TimeZoneSheet } from '../../ui/TimeZoneField';
 import { describeRepeat } from '../wording';
 import { PlacesSheet } from './PlacesSheet';
+import { deadlineWarning } from './planValues';
 import { RepeatSheet } from './RepeatSheet';
 import { ReplyBySheet } from './ReplyBySheet';
 
@@ -22,6 +23,14 @@ const REMINDERS = [
     { value: 2 * 24 * 60, label: '2 days before' },
     { value: 7 * 24 * 60, label: '1 week before' },
 ];
+
+/** In a series the deadline moves along with each date, so it is said as a distance. */
+function describeReplyBy({ replyBy, repeat, lastStart }) {
+    if (!replyBy) return 'The start';
+    const days = daysBetween(replyBy.date, lastStart.date);
+    const distance = days === 0 ? 'Same day' : `${plural(days, 'day')} before`;
+    return `${repeat && days >= 0 ? distance : describePart('date', replyBy.date)}, ${describePart('time', replyBy.time)}`;
+}
 
 const OPTIONS = {
     repeat: {
@@ -43,8 +52,8 @@ const OPTIONS = {
     replyBy: {
         title: 'Reply by',
         icon: 'hourglass-outline',
-        summary: ({ replyBy }) =>
-            replyBy ? `${describePart('date', replyBy.date)}, ${describePart('time', replyBy.time)}` : 'The start',
+        summary: describeReplyBy,
+        warning: deadlineWarning,
         Editor: ReplyBySheet,
     },
     reminderMinutesBefore: {
@@ -68,7 +77,7 @@ const OPTIONS = {
     },
 };
 
-export function EventOptions({ form, canRepeat }) {
+export function EventOptions({ form, now, canRepeat }) {
     const [open, setOpen] = useState(null);
     const Editor = OPTIONS[open]?.Editor;
     return (
@@ -80,10 +89,11 @@ export function EventOptions({ form, canRepeat }) {
             />
             {Object.entries(OPTIONS)
                 .filter(([field]) => canRepeat || field !== 'repeat')
-                .map(([field, { title, icon, summary }]) => (
+                .map(([field, { title, icon, summary, warning }]) => (
                     <View key={field}>
                         <Row
                             title={title}
+                            detail={warning?.(form.values, now)}
                             leading={<Icon name={icon} tone="accent" />}
                             trailing={
                                 <Text variant="small" tone="soft" className="max-w-[45%] shrink text-right">
@@ -100,7 +110,7 @@ export function EventOptions({ form, canRepeat }) {
                         )}
                     </View>
                 ))}
-            {Editor && <Editor form={form} onClose={() => setOpen(null)} />}
+            {Editor && <Editor form={form} now={now} onClose={() => setOpen(null)} />}
         </View>
     );
 }

@@ -4,6 +4,7 @@ import { Chips } from '../../ui/Chips';
 import { DateTimeField } from '../../ui/DateTimeField';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { deadlineWarning } from './planValues';
 
 const DAYS_BEFORE = [
     { value: null, label: 'The start' },
@@ -12,7 +13,7 @@ const DAYS_BEFORE = [
     { value: 7, label: '1 week before' },
 ];
 
-export function ReplyBySheet({ form, onClose }) {
+export function ReplyBySheet({ form, now, onClose }) {
     const { lastStart: start, replyBy } = form.values;
     const choose = (days) => form.set({ replyBy: days && { ...start, date: addDays(start.date, -days) } });
     return (
@@ -24,7 +25,9 @@ export function ReplyBySheet({ form, onClose }) {
                 onChange={choose}
                 wrap
             />
-            {replyBy && <DateTimeField label="Deadline" {...form.field('replyBy')} />}
+            {replyBy && (
+                <DateTimeField label="Deadline" hint={deadlineWarning(form.values, now)} {...form.field('replyBy')} />
+            )}
             <Text variant="small" tone="soft">
                 After that, people can only say that they can’t come. You can still enter answers for them.
             </Text>

@@ -1,5 +1,8 @@
+import { timesOf } from '../../../functions/domain/eventPlan';
 import { isLastWeekday, weekdayOf } from '../../../functions/domain/recurrence';
 import { instantOf, wallClockOf } from '../../../functions/domain/wallClock';
+
+export const PASSED = 'This has passed, so nobody can reply';
 
 // Lengths are kept by the clock, whatever the zone does meanwhile.
 const onTheClock = (moment) => instantOf(moment, 'UTC');
@@ -28,6 +31,12 @@ export function withStart({ lastStart, end, replyBy, repeat }, start) {
         replyBy: move(replyBy),
         repeat: repeat && followStart(repeat, lastStart.date, start.date),
     };
+}
+
+/** An event that is still to come, but that nobody could answer, is rarely meant. */
+export function deadlineWarning(values, now) {
+    const { startsAt, rsvpDeadline } = timesOf(values);
+    return values.replyBy && rsvpDeadline < now && now < startsAt ? PASSED : null;
 }
 
 export const valuesOf = (plan) => ({ ...plan, lastStart: plan.start });

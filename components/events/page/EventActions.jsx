@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useIsWideDesk } from '../../../context/useIsDesk';
 import { useMembership } from '../../../data/membership';
 import { hrefTo } from '../../../data/session';
 import { manages } from '../../../functions/domain/permissions';
@@ -11,8 +11,6 @@ import { InviteMoreSheet } from './InviteMoreSheet';
 import { SCOPES } from './scopes';
 import { sharingItems } from './sharing';
 import { UpdateSheet } from './UpdateSheet';
-
-const WIDTH_FOR_BUTTONS = 1200;
 
 const editorOf = (event, scope) => hrefTo(`events/${event.id}/edit?scope=${scope}`);
 
@@ -27,7 +25,7 @@ export function EventActions({ event, lists }) {
     const { me, can } = useMembership();
     const [open, setOpen] = useState(null);
     const isRun = manages(me, event) && event.status === 'scheduled';
-    const hasButtons = useWindowDimensions().width >= WIDTH_FOR_BUTTONS && isRun;
+    const hasButtons = useIsWideDesk() && isRun;
     const OpenSheet = SHEETS[open];
 
     const edit = {

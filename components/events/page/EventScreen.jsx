@@ -10,16 +10,16 @@ import { MessageButton } from '../../chat/MessageButton';
 import { AudienceTags } from '../../members/AudienceTags';
 import { PersonRow } from '../../members/PersonRow';
 import { SeenTag } from '../../reach/SeenTag';
-import { DetailScreen } from '../../shell/DetailScreen';
+import { DetailScreen, DetailTitle } from '../../shell/DetailScreen';
 import { UnsentNotice } from '../../shell/UnsentNotice';
 import { Button } from '../../ui/Button';
 import { Markdown } from '../../ui/Markdown';
 import { Notice } from '../../ui/Notice';
 import { Page } from '../../ui/Page';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
 import { EventGate } from '../EventGate';
 import { GuestList } from '../guests/GuestList';
+import { isOn } from '../wording';
 import { CountsCard } from './CountsCard';
 import { EventActions } from './EventActions';
 import { MyAnswer } from './MyAnswer';
@@ -35,9 +35,7 @@ function Introduction({ event, now }) {
                     <AudienceTags audience={ITEM_TYPES.event.audienceOf(event)} />
                     <SeenTag itemType="event" item={event} />
                 </View>
-                <Text variant="title" level={1}>
-                    {event.title}
-                </Text>
+                <DetailTitle>{event.title}</DetailTitle>
             </View>
             {event.status === 'cancelled' && (
                 <Notice
@@ -55,9 +53,16 @@ function Introduction({ event, now }) {
     );
 }
 
+/** Whom to ask, unless that is me. */
 function Organizer({ event }) {
-    const person = useMembership().directory.person(event.createdBy);
-    return <PersonRow person={person} detail="Organizer" divided={false} aside={<MessageButton person={person} />} />;
+    const { me, directory } = useMembership();
+    if (event.createdBy === me.id) return null;
+    const person = directory.person(event.createdBy);
+    return (
+        <View className="-my-2.5">
+            <PersonRow person={person} detail="Organizer" divided={false} aside={<MessageButton person={person} />} />
+        </View>
+    );
 }
 
 function EventPage({ event }) {
@@ -67,9 +72,7 @@ function EventPage({ event }) {
     useSeen('event', event);
 
     const lists = guestListsOf(event, directory);
-    const answer = invitedTo(event)(me) && event.status === 'scheduled' && now < event.endsAt && (
-        <MyAnswer event={event} now={now} />
-    );
+    const answer = invitedTo(event)(me) && isOn(event, now) && <MyAnswer event={event} now={now} />;
     const details = Boolean(event.details) && <Markdown text={event.details} />;
     const screen = {
         label: 'Event',
@@ -83,10 +86,8 @@ function EventPage({ event }) {
             <View className="gap-4">
                 <Introduction event={event} now={now} />
                 {details}
-                <View className="-my-2.5">
-                    <Organizer event={event} />
-                </View>
-                <CountsCard event={event} lists={lists}>
+                <Organizer event={event} />
+                <CountsCard event={event} lists={lists} now={now}>
                     {answer}
                 </CountsCard>
             </View>
@@ -101,14 +102,16 @@ function EventPage({ event }) {
         <DetailScreen {...screen} footer={answer} glow>
             <Page>
                 <Introduction event={event} now={now} />
-                <CountsCard event={event} lists={lists} linksToGuests />
+                <CountsCard event={event} lists={lists} now={now} linksToGuests />
                 {details && <Section title="Details">{details}</Section>}
-                <Button
-                    title="Add to calendar"
-                    icon="calendar-outline"
-                    look="outline"
-                    onPress={() => addToCalendar(event)}
-                />
+                {isOn(event, now) && (
+                    <Button
+                        title="Add to calendar"
+                        icon="calendar-outline"
+                        look="outline"
+                        onPress={() => addToCalendar(event)}
+                    />
+                )}
                 <Organizer event={event} />
             </Page>
         </DetailScreen>

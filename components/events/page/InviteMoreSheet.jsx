@@ -38,7 +38,11 @@ export function InviteMoreSheet({ event, onClose }) {
                 <Segments label="Dates to invite them to" options={SCOPES} value={scope} onChange={setScope} />
             )}
             <Button
-                title={`Invite ${formatCount(peopleIn(more, directory).filter(isNew).length)} more`}
+                title={
+                    isNobody(more)
+                        ? 'Choose who to invite'
+                        : `Invite ${formatCount(peopleIn(more, directory).filter(isNew).length)} more`
+                }
                 disabled={isNobody(more) || !series.confirmed}
                 needsNetwork
                 onPress={invite}

@@ -7,11 +7,10 @@ import { dropOut, useMyNote, useMyStanding } from '../../../data/rsvps';
 import { answerObjection, isAhead } from '../../../functions/domain/events';
 import { countSeats, isInterested, placesLeft, seatsOf } from '../../../functions/domain/seats';
 import { plural } from '../../../functions/domain/words';
-import { formatInstant } from '../../../utils/dates';
 import { Button, TextButton } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { AnswerButtons } from '../AnswerButtons';
-import { isSoon, ordinal } from '../wording';
+import { describeDeadline, ordinal } from '../wording';
 import { AnswerSheet } from './AnswerSheet';
 
 function describeStanding({ state, guests, position }) {
@@ -38,9 +37,7 @@ function useHint(event, standing, now) {
     if (standing?.state === 'waiting') return 'We’ll tell you if a place opens';
     if (!standing && placesLeft(event, countSeats(seatsOf(event))) === 0)
         return 'It’s full: Going puts you on the waitlist';
-    const limit = rsvpDeadline
-        ? formatInstant(rsvpDeadline, isSoon(rsvpDeadline, now) ? 'weekdayTime' : 'dayTime')
-        : 'the start';
+    const limit = rsvpDeadline ? describeDeadline(rsvpDeadline, now) : 'the start';
     return standing ? `Change your answer until ${limit}` : `Reply by ${limit}`;
 }
 

@@ -12,8 +12,12 @@ import { useForm } from '../../ui/useForm';
 
 export function UpdateSheet({ event, lists, onClose }) {
     const { me } = useMembership();
+    const options = UPDATE_AUDIENCES.map((option) => ({
+        ...option,
+        count: recipientsOn(lists, option.states, me.id).length,
+    }));
     const form = useForm({
-        initial: { to: UPDATE_AUDIENCES[0].value, message: '' },
+        initial: { to: (options.find(({ count }) => count > 0) ?? options[0]).value, message: '' },
         schema: updateSchema,
         draft: `update/${event.id}`,
         async onSubmit(update, requestId) {
@@ -22,10 +26,7 @@ export function UpdateSheet({ event, lists, onClose }) {
             onClose();
         },
     });
-    const options = UPDATE_AUDIENCES.map((option) => ({
-        ...option,
-        count: recipientsOn(lists, option.states, me.id).length,
-    }));
+
     const { count } = options.find(({ value }) => value === form.values.to);
     return (
         <Sheet
