@@ -1,9 +1,16 @@
-import { useEffect, useRef, useState } from 'react';
+import { chunk } from 'es-toolkit/array';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { levelsOf } from '../../functions/domain/structure';
 import { CommunityCard, UnitCard } from './UnitCard';
-import { UnitTree } from './UnitTree';
+import { INDENT, UnitTree } from './UnitTree';
+
+const MOST_SQUEEZE = 0.92;
 
 const Stem = () => <View className="h-[20px] w-[2px] self-center bg-soft/40" />;
+
+/** Leads from one row of siblings down to the next. */
+const Trunk = () => <View className="absolute bottom-0 left-0 top-[2px] w-[2px] bg-soft/40" />;
 
 /** One unit's share of the line that joins it to its siblings. */
 const Crossbar = ({ isFirst, isLast }) => (
@@ -14,60 +21,92 @@ const Crossbar = ({ isFirst, isLast }) => (
     </View>
 );
 
-function Branch({ unit, hasSiblings, foldOf }) {
+const isLowest = (unit) => levelsOf(unit) <= 2;
+
+/** How many columns the chart takes when only its lowest units hang. */
+function columnsOf(units) {
+    if (units.length === 1) return Math.max(1, columnsOf(units[0].children));
+    return units.reduce((sum, unit) => sum + (isLowest(unit) ? 1 : columnsOf(unit.children)), 0);
+}
+
+function Branch({ unit, hasSiblings, layout, foldOf }) {
     const fold = foldOf(unit);
     const children = fold.isOpen ? unit.children : [];
-    // The lowest units hang in a column, which keeps a chart of several branches narrow.
-    const hangs = hasSiblings && children.every((child) => child.children.length === 0);
+    const hangs = hasSiblings && (layout.isTight || isLowest(unit));
+    // A column widens for its deeper levels, whose indents would leave their cards no room.
+    const width = layout.columnWidth + (hangs ? INDENT * Math.max(0, levelsOf(unit) - 3) : 0);
     return (
         <>
-            <View className="mx-2 w-[15.5rem] self-center">
+            <View className="self-center px-2" style={{ width }}>
                 <UnitCard unit={unit} {...fold} />
                 {hangs && <UnitTree units={children} foldOf={foldOf} />}
             </View>
-            {!hangs && <Level units={children} foldOf={foldOf} />}
+            {!hangs && <Level units={children} layout={layout} foldOf={foldOf} />}
         </>
     );
 }
 
-function Level({ units, foldOf }) {
+function Level({ units, layout, foldOf }) {
     if (units.length === 0) return null;
+    const rows = chunk(units, layout.abreast);
+    const wraps = rows.length > 1;
     return (
         <>
             <Stem />
-            <View role="list" className="flex-row justify-center">
-                {units.map((unit, index) => (
-                    <View key={unit.id} role="listitem">
-                        <Crossbar isFirst={index === 0} isLast={index === units.length - 1} />
-                        <Stem />
-                        <Branch unit={unit} hasSiblings={units.length > 1} foldOf={foldOf} />
+            {rows.map((row) => (
+                <View key={row[0].id} className={row === rows.at(-1) ? '' : 'pb-7'}>
+                    {row !== rows.at(-1) && <Trunk />}
+                    <View role="list" className={`flex-row ${wraps ? '' : 'justify-center'}`}>
+                        {row.map((unit, index) => (
+                            <View key={unit.id} role="listitem">
+                                <Crossbar isFirst={index === 0 && !wraps} isLast={index === row.length - 1} />
+                                <Stem />
+                                <Branch unit={unit} hasSiblings={units.length > 1} layout={layout} foldOf={foldOf} />
+                            </View>
+                        ))}
                     </View>
-                ))}
-            </View>
+                </View>
+            ))}
         </>
     );
 }
 
-/** The structure from the top down, for a desk. A chart wider than the window scrolls, and opens at its middle. */
+/**
+ * The structure from the top down, for a desk. The lowest units hang in columns. Where that is still too wide for the
+ * window, whole branches hang, and the columns carry on in further rows.
+ */
 export function OrgChart({ units, foldOf }) {
-    const scroller = useRef(null);
     const [frameWidth, setFrameWidth] = useState(0);
-    const [firstWidth, setFirstWidth] = useState(0);
-    useEffect(() => {
-        scroller.current.scrollTo({ x: Math.max(0, firstWidth - frameWidth) / 2, animated: false });
-    }, [firstWidth, frameWidth]);
+    const [columnWidth, setColumnWidth] = useState(0);
+    const abreast = Math.max(1, Math.floor(frameWidth / (columnWidth * MOST_SQUEEZE)));
+    const layout = {
+        columnWidth: Math.min(columnWidth, frameWidth / abreast),
+        abreast,
+        isTight: columnsOf(units) > abreast,
+    };
     return (
-        <ScrollView
-            ref={scroller}
-            horizontal
-            contentContainerClassName="grow justify-center pb-4"
-            onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
-            onContentSizeChange={(width) => setFirstWidth(firstWidth || width)}
-        >
-            <View>
-                <CommunityCard className="min-w-[15.5rem] max-w-md items-center self-center" />
-                <Level units={units} foldOf={foldOf} />
-            </View>
-        </ScrollView>
+        <View onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}>
+            {/* Measured, because a column grows with the text size. */}
+            <View
+                className="h-px w-[16.25rem]"
+                onLayout={({ nativeEvent }) => setColumnWidth(nativeEvent.layout.width)}
+            />
+            {frameWidth > 0 && columnWidth > 0 && (
+                <ScrollView horizontal contentContainerClassName="grow justify-center pb-4">
+                    <View>
+                        <View
+                            className="self-center"
+                            style={{
+                                minWidth: layout.columnWidth,
+                                maxWidth: layout.columnWidth * Math.min(abreast, 2),
+                            }}
+                        >
+                            <CommunityCard centered />
+                        </View>
+                        <Level units={units} layout={layout} foldOf={foldOf} />
+                    </View>
+                </ScrollView>
+            )}
+        </View>
     );
 }

@@ -64,12 +64,12 @@ export function UnitCard({ unit, ...fold }) {
 }
 
 /** The community itself, from which the top units hang. */
-export function CommunityCard({ className = '' }) {
+export function CommunityCard({ centered = false }) {
     const { community, directory } = useMembership();
     const unplaced = directory.active.filter((person) => !person.orgUnitId).length;
     return (
-        <BlueSurface className={`rounded-2xl px-5 py-3.5 ${className}`}>
-            <Text variant="heading" tone="white" level={2}>
+        <BlueSurface className={`rounded-2xl px-5 py-3.5 ${centered ? 'items-center' : ''}`}>
+            <Text variant="heading" tone="white" level={2} className={centered ? 'text-center' : ''}>
                 {community.name}
             </Text>
             <Text variant="small" tone="white">

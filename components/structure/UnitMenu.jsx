@@ -8,7 +8,7 @@ import { UnitEditor } from './UnitEditor';
 export function UnitMenu({ structure, unit }) {
     const exit = useExit();
     const confirm = useConfirm();
-    const [editor, setEditor] = useState(null);
+    const [editing, setEditing] = useState(false);
 
     async function remove() {
         const parent = structure.find(unit.parentId);
@@ -21,14 +21,13 @@ export function UnitMenu({ structure, unit }) {
     }
 
     const items = [
-        { icon: 'create-outline', title: 'Edit or move', onPress: () => setEditor({ unit }) },
-        { icon: 'add', title: 'Add a sub-unit', onPress: () => setEditor({ parent: unit }) },
+        { icon: 'create-outline', title: 'Edit or move', onPress: () => setEditing(true) },
         { icon: 'trash-outline', title: 'Delete unit', danger: true, onPress: remove },
     ];
     return (
         <>
             <MenuButton label="Unit options" title={unit.name} items={items} />
-            {editor && <UnitEditor structure={structure} {...editor} onClose={() => setEditor(null)} />}
+            {editing && <UnitEditor structure={structure} unit={unit} onClose={() => setEditing(false)} />}
         </>
     );
 }

@@ -1,12 +1,13 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useMembership } from '../../data/membership';
 import { changeUnitMembers, useStructure } from '../../data/structure';
-import { headcountOf } from '../../functions/domain/structure';
+import { headcountOf, placementObjection } from '../../functions/domain/structure';
 import { countPeople, formatCount } from '../../functions/domain/words';
 import { MessageButton } from '../chat/MessageButton';
 import { ChangePeopleButton } from '../members/ChangePeopleButton';
 import { PersonRow } from '../members/PersonRow';
-import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { DetailScreen, DetailTitle, UnloadedScreen } from '../shell/DetailScreen';
 import { RowCard } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
 import { List } from '../ui/List';
@@ -14,7 +15,7 @@ import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { EmptyState } from '../ui/states';
 import { Tag } from '../ui/Tag';
-import { Text } from '../ui/Text';
+import { UnitEditor } from './UnitEditor';
 import { UnitMenu } from './UnitMenu';
 import { UnitLink } from './UnitRow';
 
@@ -41,15 +42,37 @@ function UnitFacts({ unit, parent }) {
     );
 }
 
-const SubUnits = ({ units }) => (
-    <Section title="Sub-units" className="pt-2">
-        <RowCard>
-            {units.map((unit, index) => (
-                <UnitLink key={unit.id} unit={unit} detail={countPeople(headcountOf(unit))} divided={index > 0} />
-            ))}
-        </RowCard>
-    </Section>
-);
+function SubUnits({ structure, unit }) {
+    const { isAdmin } = useMembership();
+    const [adding, setAdding] = useState(false);
+    const mayAdd = isAdmin && !placementObjection(structure, null, unit.id);
+    if (unit.children.length === 0 && !mayAdd) return null;
+    return (
+        <Section title="Sub-units" className="pt-2">
+            <RowCard>
+                {unit.children.map((child, index) => (
+                    <UnitLink
+                        key={child.id}
+                        unit={child}
+                        detail={countPeople(headcountOf(child))}
+                        divided={index > 0}
+                    />
+                ))}
+                {mayAdd && (
+                    <Row
+                        leading={<IconTile name="add" />}
+                        title="Add a sub-unit"
+                        tone="accent"
+                        divided={unit.children.length > 0}
+                        chevron={false}
+                        onPress={() => setAdding(true)}
+                    />
+                )}
+            </RowCard>
+            {adding && <UnitEditor structure={structure} parent={unit} onClose={() => setAdding(false)} />}
+        </Section>
+    );
+}
 
 export function UnitScreen({ unitId }) {
     const { isAdmin, me } = useMembership();
@@ -64,11 +87,9 @@ export function UnitScreen({ unitId }) {
                 <Tag label={countPeople(headcountOf(unit))} tone="soft" />
                 {me.orgUnitId === unitId && <Tag label="Yours" />}
             </View>
-            <Text variant="title" level={1}>
-                {unit.name}
-            </Text>
+            <DetailTitle>{unit.name}</DetailTitle>
             <UnitFacts unit={unit} parent={structure.find(unit.parentId)} />
-            {unit.children.length > 0 && <SubUnits units={unit.children} />}
+            <SubUnits structure={structure} unit={unit} />
             <Section title={`Placed here · ${formatCount(unit.members.length)}`} className="pt-2">
                 {isAdmin && (
                     <ChangePeopleButton

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { UnitCard } from './UnitCard';
 
+export const INDENT = 22;
+
 const Fork = () => (
     <>
         <View className="absolute inset-y-0 left-[12px] w-[2px] bg-soft/40" />
@@ -18,7 +20,7 @@ export function UnitTree({ units, foldOf }) {
     return (
         <View role="list">
             {units.map((unit) => (
-                <View key={unit.id} role="listitem" className="pl-[22px] pt-[10px]">
+                <View key={unit.id} role="listitem" className="pt-[10px]" style={{ paddingLeft: INDENT }}>
                     {unit === units.at(-1) ? <Elbow /> : <Fork />}
                     <UnitCard unit={unit} {...foldOf(unit)} />
                     {foldOf(unit).isOpen && <UnitTree units={unit.children} foldOf={foldOf} />}

@@ -34,7 +34,7 @@ export function openStructure(records, people = []) {
 
 export const headcountOf = (unit) => branchOf(unit).reduce((sum, { members }) => sum + members.length, 0);
 
-const levelsOf = (unit) => 1 + Math.max(0, ...unit.children.map(levelsOf));
+export const levelsOf = (unit) => 1 + Math.max(0, ...unit.children.map(levelsOf));
 
 /** Whether a unit, which may be new, can stand under `parentId`. Null is the top. */
 export function placementObjection(structure, unitId, parentId) {

@@ -19,7 +19,7 @@ test('an admin builds the chart at a desk, and a volunteer folds it on a phone',
     await ada.checkAccess();
     await ada.press('Create unit');
     await ada.link(/^Warehouse/).click();
-    await fromMenu(ada, 'Add a sub-unit');
+    await ada.press('Add a sub-unit');
     await ada.field('Name').fill('Sorting');
     await ada.press('Create unit');
     await ada.link(/^Sorting/).click();
@@ -51,8 +51,11 @@ test('an admin builds the chart at a desk, and a volunteer folds it on a phone',
     );
     expect(packing.y).toBe(warehouse.y);
     await ada.checkAccess();
+    for (const name of ['Board', 'Finance', 'Kitchen', 'Youth']) await addUnit(world, name);
+    for (const name of [/^Youth/, /^Board/]) await expect(ada.link(name)).toBeInViewport({ ratio: 1 });
     await ada.press('Show as a list');
-    await expect.poll(async () => (await ada.link(/^Warehouse/).boundingBox()).y).toBeGreaterThan(warehouse.y);
+    const topOf = async (name) => (await ada.link(name).boundingBox()).y;
+    await expect.poll(async () => (await topOf(/^Finance/)) - (await topOf(/^Board/))).toBeGreaterThan(0);
 });
 
 test('moving a unit under its own child is refused, and deleting it moves its children up', async ({
