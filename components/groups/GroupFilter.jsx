@@ -1,7 +1,10 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useMembership } from '../../data/membership';
+import { TextButton } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { ChoiceSheet } from '../ui/SelectField';
+import { Text } from '../ui/Text';
 
 /** Narrows a list to one of `groups`. `wider` are the choices above them; the first is the list unfiltered. */
 export function GroupFilter({ groups, wider = [{ value: null, label: 'All groups' }], value, onChange }) {
@@ -30,5 +33,17 @@ export function GroupFilter({ groups, wider = [{ value: null, label: 'All groups
                 />
             )}
         </>
+    );
+}
+
+/** Says how a list is narrowed, beside the way back to all of it. */
+export function FilterCaption({ text, onClear }) {
+    return (
+        <View className="-my-2 flex-row items-center gap-3">
+            <Text variant="smallStrong" tone="soft" className="shrink">
+                {text}
+            </Text>
+            <TextButton title="Clear" label="Clear the filter" onPress={onClear} />
+        </View>
     );
 }

@@ -1,31 +1,53 @@
+import { useState } from 'react';
+import { View } from 'react-native';
 import { changeGroupMembers } from '../../data/groups';
 import { useMembership } from '../../data/membership';
+import { searchPeople } from '../../functions/domain/directory';
 import { managesGroup } from '../../functions/domain/groups';
 import { ChangePeopleButton } from '../members/ChangePeopleButton';
+import { ExportButton } from '../members/ExportButton';
 import { PersonRow } from '../members/PersonRow';
 import { List } from '../ui/List';
-import { EmptyState } from '../ui/states';
+import { EmptyState, NoMatches } from '../ui/states';
+import { SearchBox } from '../ui/TextField';
+
+const SEARCHED_FROM = 8;
 
 export function GroupMembers({ group, header }) {
-    const { community, me } = useMembership();
+    const { community, me, isOrganizer } = useMembership();
+    const [query, setQuery] = useState('');
     const save = (changes) => changeGroupMembers(group.id, changes);
     return (
         <List
-            data={group.members}
+            data={searchPeople(group.members, query)}
             header={
                 <>
                     {header}
                     {managesGroup(community, me, group) && (
-                        <ChangePeopleButton name={group.name} members={group.members} onSave={save} />
+                        <View className="flex-row items-center gap-2">
+                            <View className="flex-1">
+                                <ChangePeopleButton name={group.name} members={group.members} onSave={save} />
+                            </View>
+                            {isOrganizer && group.members.length > 0 && (
+                                <ExportButton people={group.members} group={group} />
+                            )}
+                        </View>
+                    )}
+                    {(group.members.length >= SEARCHED_FROM || query !== '') && (
+                        <SearchBox label="Search members" value={query} onChange={setQuery} />
                     )}
                 </>
             }
             empty={
-                <EmptyState
-                    icon="person-add-outline"
-                    title="Nobody here yet"
-                    text="Whoever is added gets this group’s posts, events and chat."
-                />
+                query ? (
+                    <NoMatches />
+                ) : (
+                    <EmptyState
+                        icon="person-add-outline"
+                        title="Nobody here yet"
+                        text="Whoever is added gets this group’s posts, events and chat."
+                    />
+                )
             }
             renderItem={(person) => <PersonRow person={person} />}
         />

@@ -2,16 +2,17 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useConfirm } from '../../context/DialogContext';
-import { deleteGroup } from '../../data/groups';
+import { changeGroupMembers, deleteGroup } from '../../data/groups';
 import { useMembership } from '../../data/membership';
 import { managesGroup } from '../../functions/domain/groups';
 import { plural } from '../../functions/domain/words';
 import { GroupAlbums } from '../albums/GroupAlbums';
 import { GroupChatButton } from '../chat/GroupChatButton';
 import { Wall } from '../posts/Wall';
-import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { DetailScreen, DetailTitle, UnloadedScreen } from '../shell/DetailScreen';
 import { useExit } from '../shell/useExit';
 import { GroupTasks } from '../tasks/GroupTasks';
+import { TextButton } from '../ui/Button';
 import { Chips } from '../ui/Chips';
 import { deferred } from '../ui/deferred';
 import { MenuButton } from '../ui/Menu';
@@ -32,9 +33,15 @@ const TABS = [
     { value: 'albums', label: 'Albums', Content: GroupAlbums },
 ];
 
-const AS_ORGANIZER =
-    'You are not in this group. As an organizer you can see its wall, events, tasks and albums, but not its chat.';
-const AS_OUTSIDER = 'You are not in this group. An organizer can add you.';
+function OutsiderNotice({ group }) {
+    const { me, isOrganizer } = useMembership();
+    if (!isOrganizer) return <Notice text="You are not in this group. An organizer can add you." />;
+    return (
+        <Notice text="You are not in this group. As an organizer you see all but its chat.">
+            <TextButton title="Join" onPress={() => changeGroupMembers(group.id, { add: [me.id] })} />
+        </Notice>
+    );
+}
 
 function GroupMenu({ group }) {
     const exit = useExit();
@@ -75,11 +82,9 @@ export function GroupScreen({ groupId, tab }) {
                 {Boolean(group.category) && <Tag name={group.category} tone="plum" />}
                 <Tag label={plural(group.members.length, 'member')} tone="soft" />
             </View>
-            <Text variant="title" level={1}>
-                {group.name}
-            </Text>
+            <DetailTitle>{group.name}</DetailTitle>
             {Boolean(group.description) && <Text tone="soft">{group.description}</Text>}
-            {!isMine && <Notice text={isOrganizer ? AS_ORGANIZER : AS_OUTSIDER} />}
+            {!isMine && <OutsiderNotice group={group} />}
             {tabs.length > 1 && (
                 <Chips
                     label="Part of the group"

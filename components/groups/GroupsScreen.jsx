@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useMembership } from '../../data/membership';
 import { hrefTo } from '../../data/session';
 import { fold, plural, search } from '../../functions/domain/words';
+import { Grid } from '../albums/Grid';
 import { TopScreen } from '../shell/TopScreen';
 import { AvatarStack } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
-import { List } from '../ui/List';
 import { EmptyState, NoMatches } from '../ui/states';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
@@ -17,9 +17,11 @@ import { GroupEditor } from './GroupEditor';
 
 const SEARCHED_FROM = 7;
 
+const columnsFor = (width) => (width >= 1280 ? 3 : width >= 700 ? 2 : 1);
+
 function GroupCard({ group, isMine }) {
     return (
-        <Card href={hrefTo(`groups/${group.id}`)} className="gap-3">
+        <Card href={hrefTo(`groups/${group.id}`)} className="grow justify-between gap-3">
             <View className="flex-row items-center gap-3">
                 <IconTile name="people" tone="warn" />
                 <View className="flex-1">
@@ -45,6 +47,7 @@ function GroupCard({ group, isMine }) {
 
 export function GroupsScreen() {
     const { groups, me, can } = useMembership();
+    const { width } = useWindowDimensions();
     const [query, setQuery] = useState('');
     const [creating, setCreating] = useState(false);
     const isMine = (group) => me.groupIds.includes(group.id);
@@ -67,18 +70,21 @@ export function GroupsScreen() {
             title="Groups"
             eyebrow={plural(groups.all.length, 'group')}
             headline="Our groups"
+            wide
             create={create}
         >
-            <List
+            <Grid
+                columns={columnsFor(width)}
+                rowClassName="gap-3"
                 cards
-                data={search(mineFirst, query, (group) => `${group.foldedName} ${fold(group.category)}`)}
+                live={{ data: search(mineFirst, query, (group) => `${group.foldedName} ${fold(group.category)}`) }}
                 header={
                     groups.all.length >= SEARCHED_FROM && (
                         <SearchBox label="Search groups" value={query} onChange={setQuery} />
                     )
                 }
                 empty={query ? <NoMatches /> : noGroups}
-                renderItem={(group) => <GroupCard group={group} isMine={isMine(group)} />}
+                renderCell={(group) => <GroupCard group={group} isMine={isMine(group)} />}
             />
             {creating && <GroupEditor onClose={() => setCreating(false)} />}
         </TopScreen>

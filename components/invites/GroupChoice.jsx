@@ -1,26 +1,34 @@
-import { View } from 'react-native';
+import { useState } from 'react';
 import { useMembership } from '../../data/membership';
-import { toggled } from '../../utils/toggled';
-import { Chip } from '../ui/Chips';
-import { Field } from '../ui/Field';
+import { listOf } from '../../functions/domain/words';
+import { GroupsSheet } from '../groups/GroupsSheet';
+import { Field, PickerBox } from '../ui/Field';
+
+const LABEL = 'Straight into groups';
 
 /** The groups that invited people start in. */
-export function GroupChoice({ label = 'Straight into groups', value, onChange }) {
+export function GroupChoice({ value, onChange }) {
     const { reachableGroups } = useMembership();
+    const [open, setOpen] = useState(false);
     if (reachableGroups.length === 0) return null;
+    const names = reachableGroups.filter(({ id }) => value.includes(id)).map(({ name }) => name);
     return (
-        <Field label={label}>
-            <View className="flex-row flex-wrap gap-x-2">
-                {reachableGroups.map(({ id, name }) => (
-                    <Chip
-                        key={id}
-                        role="checkbox"
-                        title={name}
-                        selected={value.includes(id)}
-                        onPress={() => onChange(toggled(value, [id], !value.includes(id)))}
-                    />
-                ))}
-            </View>
+        <Field label={LABEL}>
+            <PickerBox
+                label={LABEL}
+                icon="people-outline"
+                text={listOf(names) || 'None'}
+                onPress={() => setOpen(true)}
+            />
+            {open && (
+                <GroupsSheet
+                    title={LABEL}
+                    groups={reachableGroups}
+                    chosenIds={value}
+                    onDone={onChange}
+                    onClose={() => setOpen(false)}
+                />
+            )}
         </Field>
     );
 }

@@ -48,7 +48,7 @@ export function InviteRow({ invite }) {
         <Row
             leading={<IconTile name="mail-outline" tone={standing.tone} />}
             title={invite.name || invite.email}
-            detail={[about, standing.text].filter(Boolean).join('\n')}
+            detail={[standing.text, about].filter(Boolean).join('\n')}
             aside={<MenuButton label={`Invite for ${invite.email}`} items={items} />}
         />
     );

@@ -55,7 +55,7 @@ export function InviteScreen() {
                 <TextField
                     label="E-mail addresses"
                     placeholder={'pat@example.org\nSam Lee <sam@example.org>'}
-                    hint="One or many, apart by commas or lines. Each person gets a link and a code that works for 14 days."
+                    hint="One or many, separated by commas or lines. Each person gets a link and a code that works for 14 days."
                     lines={4}
                     {...EMAIL_KEYBOARD}
                     {...form.field('people')}

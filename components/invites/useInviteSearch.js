@@ -1,5 +1,6 @@
 import { usePendingInvites } from '../../data/invites';
 import { fold, search } from '../../functions/domain/words';
+import { inGroup } from '../groups/peopleFilters';
 
 /** The pending invites that the roster's search and group filter leave, by name or address. */
 export function useInviteSearch({ enabled, query, groupId }) {
@@ -7,6 +8,5 @@ export function useInviteSearch({ enabled, query, groupId }) {
     const sorted = live.data
         ?.map((invite) => ({ ...invite, words: fold(`${invite.name} ${invite.email}`.trim()) }))
         .sort((a, b) => (a.words < b.words ? -1 : 1));
-    const inGroup = (invite) => !groupId || invite.groupIds.includes(groupId);
-    return { ...live, data: sorted && search(sorted, query, (invite) => invite.words).filter(inGroup) };
+    return { ...live, data: sorted && search(sorted, query, (invite) => invite.words).filter(inGroup(groupId)) };
 }

@@ -3,6 +3,7 @@ import { useMembership } from '../../data/membership';
 import { EVERYONE, NOBODY, peopleIn } from '../../functions/domain/audience';
 import { countPeople, plural, search } from '../../functions/domain/words';
 import { toggled } from '../../utils/toggled';
+import { GroupCheckRow } from '../groups/GroupsSheet';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/Icon';
 import { List } from '../ui/List';
@@ -10,6 +11,7 @@ import { CheckRow } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { NoMatches } from '../ui/states';
 import { SearchBox } from '../ui/TextField';
+import { chosenFirst } from './choices';
 import { PersonCheckRow } from './PeopleSheet';
 
 const EVERYONE_ROW = { id: 'everyone', foldedName: 'everyone' };
@@ -25,7 +27,8 @@ export function AudienceSheet({ title, value, onChange, offer, footer, onClose }
         ...offer,
     };
     const [query, setQuery] = useState('');
-    const rows = [...(everyone ? [EVERYONE_ROW] : []), ...groups, ...people];
+    const [idsBefore] = useState([...value.groupIds, ...value.userIds]);
+    const rows = [...(everyone ? [EVERYONE_ROW] : []), ...chosenFirst([...groups, ...people], idsBefore)];
 
     const choice = (list, id) => ({
         checked: value[list].includes(id),
@@ -45,14 +48,7 @@ export function AudienceSheet({ title, value, onChange, offer, footer, onClose }
             );
         }
         if (!row.members) return <PersonCheckRow person={row} {...choice('userIds', row.id)} />;
-        return (
-            <CheckRow
-                leading={<IconTile name="people-outline" tone="warn" />}
-                title={row.name}
-                detail={plural(row.members.length, 'member')}
-                {...choice('groupIds', row.id)}
-            />
-        );
+        return <GroupCheckRow group={row} {...choice('groupIds', row.id)} />;
     }
 
     const done = <Button title={`Done · ${countPeople(peopleIn(value, directory).length)}`} onPress={onClose} />;

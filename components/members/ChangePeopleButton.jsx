@@ -1,4 +1,3 @@
-import { difference } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useMembership } from '../../data/membership';
 import { Button } from '../ui/Button';
@@ -7,25 +6,24 @@ import { PeopleSheet } from './PeopleSheet';
 /** Changes who is in something that has a `name` and `members`, through `onSave({ add, remove })`. */
 export function ChangePeopleButton({ name, members, onSave }) {
     const { directory } = useMembership();
-    // Changes count from the members as they were when the sheet opened, so a colleague's changes meanwhile stay.
-    const [idsBefore, setIdsBefore] = useState(null);
+    const [open, setOpen] = useState(false);
     return (
         <>
             <Button
                 title="Add or remove people"
                 icon="person-add-outline"
                 look="outline"
-                onPress={() => setIdsBefore(members.map(({ id }) => id))}
+                onPress={() => setOpen(true)}
             />
-            {idsBefore && (
+            {open && (
                 <PeopleSheet
                     title={`People in ${name}`}
                     people={directory.active}
-                    chosenIds={idsBefore}
+                    chosenIds={members.map(({ id }) => id)}
                     action="Save"
                     needsNetwork
-                    onDone={(ids) => onSave({ add: difference(ids, idsBefore), remove: difference(idsBefore, ids) })}
-                    onClose={() => setIdsBefore(null)}
+                    onDone={(ids, changes) => onSave(changes)}
+                    onClose={() => setOpen(false)}
                 />
             )}
         </>

@@ -14,12 +14,9 @@ const ROLE_DETAILS = {
     admin: 'Also decides settings, permissions and the org structure',
 };
 
-export function MemberControls({ person }) {
+export function RoleField({ person }) {
     const { me } = useMembership();
     const confirm = useConfirm();
-    const remove = useRemoveMember();
-    const leave = useLeaveCommunity();
-    const isMe = person.id === me.id;
     const roles = ROLES.filter((role) => !roleChangeObjection(me, person, role));
 
     async function assign(role) {
@@ -29,35 +26,30 @@ export function MemberControls({ person }) {
             consequence: 'Only someone else can give it back to you.',
             action: 'Step down',
         };
-        if (isMe && !(await confirm(warning))) return;
+        if (person.id === me.id && !(await confirm(warning))) return;
         await changeRole(person.id, role);
         toast.done(`Role changed to ${ROLE_NAMES[role]}`);
     }
 
+    if (roles.length === 0) return null;
+    const options = roles.map((role) => ({ value: role, label: ROLE_NAMES[role], detail: ROLE_DETAILS[role] }));
+    return <SelectField label="Role" options={options} value={person.role} onChange={assign} />;
+}
+
+export function RemoveButton({ person }) {
+    const { me } = useMembership();
+    const remove = useRemoveMember();
+    const leave = useLeaveCommunity();
+    const isMe = person.id === me.id;
+    if (removalObjection(me, person)) return null;
     return (
-        <>
-            {roles.length > 0 && (
-                <SelectField
-                    label="Role"
-                    options={roles.map((role) => ({
-                        value: role,
-                        label: ROLE_NAMES[role],
-                        detail: ROLE_DETAILS[role],
-                    }))}
-                    value={person.role}
-                    onChange={assign}
-                />
-            )}
-            {!removalObjection(me, person) && (
-                <Button
-                    title={isMe ? 'Leave community' : 'Remove from community'}
-                    icon={isMe ? 'exit-outline' : 'person-remove-outline'}
-                    look="outline"
-                    tone="bad"
-                    needsNetwork
-                    onPress={isMe ? leave : () => remove(person)}
-                />
-            )}
-        </>
+        <Button
+            title={isMe ? 'Leave community' : 'Remove from community'}
+            icon={isMe ? 'exit-outline' : 'person-remove-outline'}
+            look="outline"
+            tone="bad"
+            needsNetwork
+            onPress={isMe ? leave : () => remove(person)}
+        />
     );
 }

@@ -1,12 +1,10 @@
 import { View } from 'react-native';
 import { useAddressOf } from '../../data/members';
 import { useMembership } from '../../data/membership';
-import { hrefTo } from '../../data/session';
 import { FORMER_MEMBER } from '../../functions/domain/directory';
-import { plural } from '../../functions/domain/words';
 import { formatInstant } from '../../utils/dates';
 import { MessageButton } from '../chat/MessageButton';
-import { DetailScreen } from '../shell/DetailScreen';
+import { DetailScreen, DetailTitle } from '../shell/DetailScreen';
 import { UnitRow } from '../structure/UnitRow';
 import { Avatar } from '../ui/Avatar';
 import { RowCard } from '../ui/Card';
@@ -15,13 +13,12 @@ import { IconButton } from '../ui/IconButton';
 import { Page } from '../ui/Page';
 import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
-import { Text } from '../ui/Text';
 import { copyText } from '../ui/toast';
-import { MemberControls } from './MemberControls';
+import { RemoveButton, RoleField } from './MemberControls';
+import { MemberGroups } from './MemberGroups';
 import { RoleTag } from './RoleTag';
 
 function MemberFacts({ person }) {
-    const { groups } = useMembership();
     const address = useAddressOf(person.id);
     return (
         <RowCard>
@@ -47,15 +44,6 @@ function MemberFacts({ person }) {
                 />
             )}
             <UnitRow person={person} />
-            {groups.among(person.groupIds).map((group) => (
-                <Row
-                    key={group.id}
-                    href={hrefTo(`groups/${group.id}`)}
-                    leading={<IconTile name="people-outline" tone="warn" />}
-                    title={group.name}
-                    detail={plural(group.members.length, 'member')}
-                />
-            ))}
         </RowCard>
     );
 }
@@ -74,15 +62,15 @@ export function MemberScreen({ userId }) {
             <Page>
                 <View className="items-center gap-3 pb-2">
                     <Avatar person={person} size={96} />
-                    <Text variant="title" level={1} className="max-w-full text-center">
-                        {person.name}
-                    </Text>
+                    <DetailTitle className="max-w-full text-center">{person.name}</DetailTitle>
                     {isActive ? <RoleTag role={person.role} /> : <Tag label={FORMER_MEMBER} tone="soft" />}
                 </View>
                 {isActive && (
                     <>
                         <MemberFacts person={person} />
-                        <MemberControls person={person} />
+                        <RoleField person={person} />
+                        <MemberGroups person={person} />
+                        <RemoveButton person={person} />
                     </>
                 )}
             </Page>

@@ -2,60 +2,60 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useIsDesk } from '../../context/useIsDesk';
 import { useMembership } from '../../data/membership';
-import { useOnline } from '../../data/network';
 import { hrefTo } from '../../data/session';
 import { searchPeople } from '../../functions/domain/directory';
 import { ROLE_NAMES, ROLES } from '../../functions/domain/permissions';
 import { plural } from '../../functions/domain/words';
-import { GroupFilter } from '../groups/GroupFilter';
+import { FilterCaption, GroupFilter } from '../groups/GroupFilter';
+import { inGroup, PEOPLE_FILTERS } from '../groups/peopleFilters';
 import { InviteRow } from '../invites/InviteRow';
-import { UnmailedNotice } from '../invites/UnmailedNotice';
+import { ResendNotices } from '../invites/ResendNotices';
 import { useInviteSearch } from '../invites/useInviteSearch';
 import { TopScreen } from '../shell/TopScreen';
+import { ImportCard } from '../spreadsheets/ImportCard';
 import { Chips } from '../ui/Chips';
-import { IconButton } from '../ui/IconButton';
 import { List } from '../ui/List';
 import { EmptyState, NoMatches } from '../ui/states';
-import { Text } from '../ui/Text';
 import { SearchBox } from '../ui/TextField';
-import { exportRoster } from './exportRoster';
+import { ExportButton } from './ExportButton';
 import { PersonRow } from './PersonRow';
 import { RoleTag } from './RoleTag';
 import { RosterTableHead, RosterTableRow } from './RosterTable';
 
-const ROLE_FILTERS = [
-    { value: 'all', label: 'Everyone' },
-    ...ROLES.map((role) => ({ value: role, label: `${ROLE_NAMES[role]}s` })),
-];
+const EVERYONE = { value: 'all', label: 'Everyone' };
 const INVITED = { value: 'invited', label: 'Invited' };
 
 const NO_INVITES = (
     <EmptyState icon="mail-outline" title="No pending invites" text="People you invite wait here until they join." />
 );
 
-export function RosterScreen({ initialFilter = 'all' }) {
-    const membership = useMembership();
-    const { directory, groups, can, isOrganizer } = membership;
+const NOBODY = <EmptyState icon="people-outline" title="Nobody on this list" text="Try another role or group." />;
+
+export function RosterScreen({ initialFilter = EVERYONE.value }) {
+    const { directory, groups, can, isOrganizer } = useMembership();
     const isDesk = useIsDesk();
-    const online = useOnline();
     const [query, setQuery] = useState('');
     const [filter, setFilter] = useState(initialFilter);
     const [groupId, setGroupId] = useState(null);
 
     const showsInvites = filter === INVITED.value;
     const invites = useInviteSearch({ enabled: showsInvites, query, groupId });
-    const group = groups.find(groupId);
-    const people = searchPeople(group?.members ?? directory.active, query).filter(
-        ({ role }) => filter === 'all' || role === filter,
-    );
-    const [everyone, ...roles] = ROLE_FILTERS;
+    const found = searchPeople(directory.active, query).filter(inGroup(groupId));
+    const withRole = (role) => found.filter((person) => person.role === role);
+    const people = ROLES.includes(filter) ? withRole(filter) : found;
+    const filters = [
+        { ...EVERYONE, count: found.length },
+        (isOrganizer || can('invitePeople')) && { ...INVITED, count: invites.data?.length },
+        ...ROLES.map((role) => ({ value: role, label: `${ROLE_NAMES[role]}s`, count: withRole(role).length })),
+    ];
+    const isAlone = directory.active.length === 1 && !showsInvites;
 
     function renderItem(item) {
         if (item.code) return <InviteRow invite={item} />;
         return isDesk ? (
             <RosterTableRow person={item} />
         ) : (
-            <PersonRow person={item} trailing={<RoleTag role={item.role} />} />
+            <PersonRow person={item} chevron trailing={item.role !== 'volunteer' && <RoleTag role={item.role} />} />
         );
     }
 
@@ -63,20 +63,17 @@ export function RosterScreen({ initialFilter = 'all' }) {
         <>
             <View className="flex-row items-center gap-2">
                 <SearchBox label="Search people" value={query} onChange={setQuery} className="flex-1" />
-                <GroupFilter value={groupId} onChange={setGroupId} />
+                <GroupFilter wider={PEOPLE_FILTERS} value={groupId} onChange={setGroupId} />
             </View>
-            <Chips
-                label="Show"
-                options={isOrganizer || can('invitePeople') ? [everyone, INVITED, ...roles] : ROLE_FILTERS}
-                value={filter}
-                onChange={setFilter}
-            />
-            {group && (
-                <Text variant="smallStrong" tone="soft">
-                    In {group.name}
-                </Text>
+            <Chips label="Show" options={filters.filter(Boolean)} value={filter} onChange={setFilter} />
+            {groupId && (
+                <FilterCaption
+                    text={`In ${groups.find(groupId)?.name ?? 'no group'}`}
+                    onClear={() => setGroupId(null)}
+                />
             )}
-            {showsInvites ? <UnmailedNotice invites={invites.data ?? []} /> : isDesk && <RosterTableHead />}
+            {showsInvites && can('invitePeople') && <ResendNotices invites={invites.data ?? []} />}
+            {!showsInvites && isDesk && <RosterTableHead />}
         </>
     );
     return (
@@ -87,22 +84,20 @@ export function RosterScreen({ initialFilter = 'all' }) {
             headline="The roster"
             wide
             create={can('invitePeople') && { label: 'Invite people', href: hrefTo('roster/invite') }}
-            actions={
-                isOrganizer &&
-                !showsInvites && (
-                    <IconButton
-                        icon="download-outline"
-                        label="Export as CSV"
-                        disabled={!online}
-                        onPress={() => exportRoster(people, membership)}
-                    />
-                )
-            }
+            actions={isOrganizer && !showsInvites && <ExportButton people={people} />}
         >
             <List
                 live={showsInvites ? invites : { data: people }}
                 header={header}
-                empty={showsInvites && !query ? NO_INVITES : <NoMatches />}
+                empty={query ? <NoMatches /> : showsInvites ? NO_INVITES : NOBODY}
+                footer={
+                    isAlone &&
+                    can('invitePeople') && (
+                        <View className="pt-3">
+                            <ImportCard />
+                        </View>
+                    )
+                }
                 renderItem={renderItem}
             />
         </TopScreen>

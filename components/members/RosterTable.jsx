@@ -8,7 +8,7 @@ import { RoleTag } from './RoleTag';
 function Cells({ role, groups, joined }) {
     return (
         <View className="w-[56%] flex-row items-center gap-4">
-            <View className="w-[24%] flex-row">{role}</View>
+            <View className="w-[24%] min-w-[5.75rem] flex-row">{role}</View>
             <View className="flex-1">{groups}</View>
             <View className="w-[20%] items-end">{joined}</View>
         </View>

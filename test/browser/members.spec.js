@@ -15,7 +15,9 @@ test('check 2: an invited address signs in, enters the code and is a volunteer i
     await ada.press('Invite 1 person');
     await ada.sees('“nonsense” is not an e-mail address.');
     await ada.field('E-mail addresses').fill(`${email.toUpperCase()}\n${world.wen.email}`);
-    await ada.role('checkbox', 'Saturday Crew').click();
+    await ada.press('Straight into groups: None');
+    await ada.role('checkbox', /^Saturday Crew/).click();
+    await ada.press('Done');
     await ada.checkAccess();
     await ada.press('Invite 2 people');
     await ada.sees('Invited 1 person. 1 is a member already.');
@@ -32,7 +34,7 @@ test('check 2: an invited address signs in, enters the code and is a volunteer i
     await pat.sees('No posts yet');
 
     await ada.sees('No pending invites');
-    await ada.choose('Everyone');
+    await ada.choose('Everyone · 6');
     await expect(ada.link(/^Pat Quinn/)).toContainText(/Volunteer.*Saturday Crew/);
 });
 
@@ -47,7 +49,7 @@ test('check 12: the last admin cannot demote themselves', async ({ world, onPhon
     await expect(ada.button('Role: Admin')).toBeVisible();
 });
 
-test('the roster is searched without case or accents, filtered and exported', async ({ world, onPhone }) => {
+test('the roster is exported, searched and filtered, and someone in no group gets one', async ({ world, onPhone }) => {
     await world.addMember('=1+1');
     const omar = await onPhone(world.omar, world.href('roster'));
     const { text } = await omar.download(() => omar.press('Export as CSV'));
@@ -58,13 +60,27 @@ test('the roster is searched without case or accents, filtered and exported', as
     await omar.sees('Viktor Åberg');
     await omar.seesNo('Vera Novak');
     await omar.field('Search people').clear();
-    await omar.choose('Volunteers');
+    await omar.choose('Volunteers · 4');
     await omar.seesNo('Ada Lindgren');
     await omar.sees('Wen Zhao');
     await omar.press('Filter by group');
     await omar.choose('Saturday Crew');
     await omar.seesNo('Wen Zhao');
     await omar.sees('Vera Novak');
+
+    await omar.press('Filter by group');
+    await omar.choose('In no group');
+    await omar.seesNo('Vera Novak');
+    await omar.link(/^Wen Zhao/).click();
+    await omar.press('Change groups');
+    await omar.role('checkbox', /^Saturday Crew/).click();
+    await omar.press('Save');
+    await expect(omar.link('Saturday Crew 3 members')).toBeVisible();
+    await omar.press('Back');
+    await omar.sees('In no group');
+    await omar.seesNo('Wen Zhao');
+    await omar.press('Clear the filter');
+    await expect(omar.link(/^Wen Zhao/)).toContainText('Saturday Crew');
 });
 
 test('a new role and a removal reach the member at once', async ({ world, atDesk, onPhone }) => {
@@ -88,7 +104,7 @@ test('a new role and a removal reach the member at once', async ({ world, atDesk
 
 test('an expired invite says so, and is renewed by sending again, or revoked', async ({ world, atDesk, onPhone }) => {
     const [person, other] = [await createPerson('Pat Quinn'), uniqueEmail()];
-    const people = [{ email: person.email }, { email: other }];
+    const people = [person.email, other, uniqueEmail(), uniqueEmail()].map((email) => ({ email }));
     const { invites } = await world.as(world.omar, 'invitePeople', { people }, Date.now() - 15 * DAY);
     const pat = await onPhone(person, `/join/${invites[0].code}`);
     pat.expectRefusal();
@@ -103,6 +119,9 @@ test('an expired invite says so, and is renewed by sending again, or revoked', a
     await omar.seesNo(other);
     await omar.press(`Invite for ${person.email}`);
     await omar.press('Send again');
+    await omar.sees('2 invites have expired.');
+    await omar.press('Invite them again');
+    await expect(omar.text(/^Code \w{4}-\w{4}/)).toHaveCount(3);
 
     await pat.link('My communities').click();
     await pat.press('Join Harbour Food Bank');

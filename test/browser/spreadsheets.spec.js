@@ -33,7 +33,7 @@ test('a Windows-1252 file invites the right people, with names intact', async ({
 
     await omar.press('Invite 2 people');
     await omar.sees('Invited 2 people.');
-    await omar.sees(/Saturday Crew, Küche\sCode/);
+    await omar.sees(/^Code .*Saturday Crew, Küche$/s);
     expect(await invitedNames(world)).toEqual(['Jürgen Müller', 'Pat Quinn']);
     expect(await world.readAll('groups')).toHaveLength(2);
     expect(await mailedLink(pat)).toContain('finish-sign-in');

@@ -3,10 +3,9 @@ import { useNow } from '../../../context/useNow';
 import { useUpcomingEvents } from '../../../data/events';
 import { useMembership } from '../../../data/membership';
 import { hrefTo } from '../../../data/session';
-import { GroupFilter } from '../../groups/GroupFilter';
+import { FilterCaption, GroupFilter } from '../../groups/GroupFilter';
 import { TopScreen } from '../../shell/TopScreen';
 import { IconButton } from '../../ui/IconButton';
-import { Text } from '../../ui/Text';
 import { FilteredAgenda } from './FilteredAgenda';
 import { MonthAgenda } from './MonthAgenda';
 
@@ -23,9 +22,7 @@ export function EventsScreen() {
     const count = upcoming.data?.filter((event) => event.status === 'scheduled').length;
     const create = can('createEvents') && { label: 'New event', href: hrefTo('events/new') };
     const caption = whose !== MINE.value && (
-        <Text variant="smallStrong" tone="soft">
-            {groups.find(whose)?.name ?? ALL.label}
-        </Text>
+        <FilterCaption text={groups.find(whose)?.name ?? ALL.label} onClear={() => setWhose(MINE.value)} />
     );
     const actions = (
         <>

@@ -16,5 +16,7 @@ export function unknownGroupNames(people, findGroup, mayCreate) {
     const names = uniqBy([...new Set(people.flatMap((person) => person.groupNames))], fold);
     const unknown = names.filter((name) => !findGroup(name));
     const isCreatable = (name) => mayCreate && unknown.length <= MAX_NEW_GROUPS && name.length <= LIMITS.groupName;
-    return { creatable: unknown.filter(isCreatable), leftOut: unknown.filter((name) => !isCreatable(name)) };
+    // In order, a misspelling stands beside the name that was meant.
+    const creatable = unknown.filter(isCreatable).sort((a, b) => (fold(a) < fold(b) ? -1 : 1));
+    return { creatable, leftOut: unknown.filter((name) => !isCreatable(name)) };
 }
