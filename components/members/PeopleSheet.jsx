@@ -11,6 +11,7 @@ import { NoMatches } from '../ui/states';
 import { SearchBox } from '../ui/TextField';
 import { ChecklistSheet } from './ChecklistSheet';
 import { groupNamesOf, PersonRow } from './PersonRow';
+import { leaderTagOf } from './RoleTag';
 
 export function PersonCheckRow({ person, ...row }) {
     const { groups } = useMembership();
@@ -37,7 +38,9 @@ export function PersonSheet({ title, people, onPick, onClose }) {
                 data={searchPeople(people, query)}
                 header={<SearchBox label="Search people" value={query} onChange={setQuery} />}
                 empty={<NoMatches />}
-                renderItem={(person) => <PersonRow person={person} onPress={() => pick(person)} />}
+                renderItem={(person) => (
+                    <PersonRow person={person} chevron trailing={leaderTagOf(person)} onPress={() => pick(person)} />
+                )}
             />
         </Sheet>
     );

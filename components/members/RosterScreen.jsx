@@ -19,7 +19,7 @@ import { EmptyState, NoMatches } from '../ui/states';
 import { SearchBox } from '../ui/TextField';
 import { ExportButton } from './ExportButton';
 import { PersonRow } from './PersonRow';
-import { RoleTag } from './RoleTag';
+import { leaderTagOf } from './RoleTag';
 import { RosterTableHead, RosterTableRow } from './RosterTable';
 
 const EVERYONE = { value: 'all', label: 'Everyone' };
@@ -55,7 +55,7 @@ export function RosterScreen({ initialFilter = EVERYONE.value }) {
         return isDesk ? (
             <RosterTableRow person={item} />
         ) : (
-            <PersonRow person={item} chevron trailing={item.role !== 'volunteer' && <RoleTag role={item.role} />} />
+            <PersonRow person={item} chevron trailing={leaderTagOf(item)} />
         );
     }
 

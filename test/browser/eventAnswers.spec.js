@@ -49,6 +49,10 @@ test('guests, a note, a waitlist that moves up, and answers entered by an organi
     const omar = await atDesk(world.omar, event.href);
     await omar.choose('Waiting · 1');
     await omar.sees('1st in line · Bringing my son');
+    await omar.field('Search names').fill('viktor');
+    await omar.press(/^Viktor Åberg/);
+    await omar.sees('There is no room, so this puts them on the waitlist.');
+    await omar.press('Close');
     await omar.field('Search names').fill('ZHAO');
     await omar.press(/^Wen Zhao/);
     await omar.dialog().getByRole('radio', { name: 'Not going' }).click();
@@ -78,7 +82,7 @@ test('the deadline locks the answer, and "I can’t come" still frees the place'
     await vera.press('I can’t come');
     await vera.confirm('Tell them');
     await vera.sees('You’re not going');
-    expect(await event.seats()).toEqual(['Wen going', 'Vera no']);
+    await expect.poll(() => event.seats()).toEqual(['Wen going', 'Vera no']);
 });
 
 test('with no signal and after a restart, an event shows its guest list, and an answer waits and lands once', async ({

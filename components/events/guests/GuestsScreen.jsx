@@ -1,8 +1,7 @@
 import { useNow } from '../../../context/useNow';
 import { useMembership } from '../../../data/membership';
 import { guestListsOf } from '../../../functions/domain/events';
-import { DetailScreen } from '../../shell/DetailScreen';
-import { Text } from '../../ui/Text';
+import { DetailScreen, DetailTitle } from '../../shell/DetailScreen';
 import { EventGate } from '../EventGate';
 import { GuestList } from './GuestList';
 
@@ -15,11 +14,7 @@ function GuestsPage({ event }) {
                 event={event}
                 lists={guestListsOf(event, directory)}
                 now={now}
-                header={
-                    <Text variant="title" level={1}>
-                        {event.title}
-                    </Text>
-                }
+                header={<DetailTitle>{event.title}</DetailTitle>}
             />
         </DetailScreen>
     );
