@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useMembership } from '../../data/membership';
 import { hrefTo } from '../../data/session';
 import { fold, plural, search } from '../../functions/domain/words';
@@ -16,8 +16,6 @@ import { SearchBox } from '../ui/TextField';
 import { GroupEditor } from './GroupEditor';
 
 const SEARCHED_FROM = 7;
-
-const columnsFor = (width) => (width >= 1280 ? 3 : width >= 700 ? 2 : 1);
 
 function GroupCard({ group, isMine }) {
     return (
@@ -47,7 +45,6 @@ function GroupCard({ group, isMine }) {
 
 export function GroupsScreen() {
     const { groups, me, can } = useMembership();
-    const { width } = useWindowDimensions();
     const [query, setQuery] = useState('');
     const [creating, setCreating] = useState(false);
     const isMine = (group) => me.groupIds.includes(group.id);
@@ -74,7 +71,8 @@ export function GroupsScreen() {
             create={create}
         >
             <Grid
-                columns={columnsFor(width)}
+                cellWidth={380}
+                mostColumns={3}
                 rowClassName="gap-3"
                 cards
                 live={{ data: search(mineFirst, query, (group) => `${group.foldedName} ${fold(group.category)}`) }}
