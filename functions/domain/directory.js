@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { fold, search } from './words.js';
 
 const PAGE_SIZE = 500;
@@ -31,15 +32,29 @@ const unknown = (id) => ({
 
 const byName = (a, b) => (a.foldedName === b.foldedName ? a.number - b.number : a.foldedName < b.foldedName ? -1 : 1);
 
+/** When someone joins or changes, only their page is read again. */
+const openPage = memoize(
+    (page) => {
+        const people = Object.entries(page.people).flatMap(toPeople).sort(byName);
+        return { people, byId: new Map(people.map((person) => [person.id, person])) };
+    },
+    { cache: new WeakMap() },
+);
+
 /** Everyone who is or was a member, from the directory's pages. `active` is sorted by name. */
 export function openDirectory(pages) {
-    const people = pages.flatMap((page) => Object.entries(page.people).flatMap(toPeople));
-    const byId = new Map(people.map((person) => [person.id, person]));
-    const byNumber = new Map(people.map((person) => [person.number, person]));
+    const opened = pages.map(openPage);
+    const [active, byNumber] = [[], []];
+    for (const { people } of opened) {
+        for (const person of people) {
+            byNumber[person.number] = person;
+            if (person.status === 'active') active.push(person);
+        }
+    }
     return {
-        active: people.filter((person) => person.status === 'active').sort(byName),
-        person: (id) => byId.get(id) ?? unknown(id),
-        numbered: (number) => byNumber.get(Number(number)),
+        active: active.sort(byName),
+        person: (id) => opened.find(({ byId }) => byId.has(id))?.byId.get(id) ?? unknown(id),
+        numbered: (number) => byNumber[number],
     };
 }
 
