@@ -1,16 +1,14 @@
 import { useEffect } from 'react';
 import { channelIdsOf } from '../functions/domain/chat';
 import { readUpTo, STAMPS_KEPT, unreadIn } from '../functions/domain/unread';
+import { mark, markerPath } from './markers';
 import { readableBy, useMembership } from './membership';
-import { inCommunity, myId } from './session';
-import { enqueue } from './sync/outbox';
+import { inCommunity } from './session';
 import { useLive, useLiveEach } from './sync/useLive';
 import { usePages } from './sync/usePages';
-import { timeAt } from './sync/values';
 
 const PAGE_SIZE = 20;
 
-const markerPath = (threadId) => inCommunity('members', myId(), 'markers', threadId);
 const threadsFor = (keys) => ({ path: inCommunity('threads'), where: [readableBy({ keys })] });
 
 /**
@@ -53,9 +51,5 @@ export function useMarker(threadId) {
     const { data, confirmed } = useLive({ path: markerPath(threadId) });
     return { confirmed, readAt: readUpTo(me, threadId, data), muted: Boolean(data?.muted) };
 }
-
-const mark = (threadId, data) => enqueue({ write: { mode: 'merge', path: markerPath(threadId), data } });
-
-export const markThreadRead = (threadId, upTo) => mark(threadId, { readAt: timeAt(upTo) });
 
 export const muteThread = (threadId, muted) => mark(threadId, { muted });

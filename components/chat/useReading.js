@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { markThreadRead, useMarker } from '../../data/chat';
+import { useMarker } from '../../data/chat';
+import { useMarkingRead } from '../../data/markers';
 import { useMembership } from '../../data/membership';
 import { useOnline } from '../../data/network';
 import { useIsInFront } from '../ui/useIsInFront';
@@ -37,9 +38,7 @@ export function useReading(threadId, { data, confirmed, hasMore, loadMore }) {
         if (isCatchingUp) loadMore();
     }, [isCatchingUp, loadMore]);
 
-    useEffect(() => {
-        if (isReading && hasUnread) markThreadRead(threadId, newestAt);
-    }, [isReading, hasUnread, threadId, newestAt]);
+    useMarkingRead(threadId, isReading && hasUnread && newestAt);
 
     return ({ authorId, createdAt }) => authorId !== me.id && createdAt > news.after && createdAt <= news.upTo;
 }

@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useNow } from '../../context/useNow';
-import { markInboxRead, useInbox } from '../../data/notifications';
+import { useMarkingRead } from '../../data/markers';
+import { INBOX, useInbox } from '../../data/notifications';
 import { badgeOf, inboxRowsOf } from '../../functions/domain/notifications';
 import { TopScreen } from '../shell/TopScreen';
 import { List } from '../ui/List';
@@ -20,9 +21,7 @@ export function InboxScreen() {
     const [marker, setMarker] = useState(inbox.marker);
     if (!marker && inbox.marker) setMarker(inbox.marker);
 
-    useEffect(() => {
-        if (isFocused && newestAt > readAt) markInboxRead(newestAt);
-    }, [isFocused, newestAt, readAt]);
+    useMarkingRead(INBOX, isFocused && newestAt > readAt && newestAt);
 
     const rows = marker && inbox.data && inboxRowsOf(inbox.data, marker);
     const newCount = rows && badgeOf({ ...inbox, marker });
