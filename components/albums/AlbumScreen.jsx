@@ -13,7 +13,7 @@ import { AudienceTags } from '../members/AudienceTags';
 import { NO_MEDIA_STORE } from '../photos/NoPhotos';
 import { PhotoTile } from '../photos/PhotoTile';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
-import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { DetailScreen, DetailTitle, UnloadedScreen } from '../shell/DetailScreen';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/states';
 import { Tag } from '../ui/Tag';
@@ -30,9 +30,7 @@ function AlbumHeader({ album, total }) {
                 <AudienceTags audience={audienceOfAlbum(album)} />
                 <Tag label={plural(total, 'photo')} tone="soft" />
             </View>
-            <Text variant="title" level={1}>
-                {album.title}
-            </Text>
+            <DetailTitle>{album.title}</DetailTitle>
             <Text variant="small" tone="soft">
                 Started by {bylineOf(directory.person(album.createdBy))} · {formatInstant(album.createdAt, 'monthDay')}
             </Text>

@@ -15,19 +15,21 @@ const SIDES = {
 
 /**
  * A message or a comment: a `remark` of `{ authorId, body, sending }`, written `when`, with its children above its
- * text. Of a run by one author, the first has the byline and the last the avatar. The rest is for `BubbleMenu`.
+ * text. Of a run by one author, the first has the byline and the last the avatar. Where it `isDirect`, its side says
+ * who wrote it. The rest is for `BubbleMenu`.
  */
-export function Bubble({ remark, when, opensRun = true, closesRun = true, children, ...menu }) {
+export function Bubble({ remark, when, opensRun = true, closesRun = true, isDirect = false, children, ...menu }) {
     const { me, directory } = useMembership();
     const author = directory.person(remark.authorId);
     const isMine = author.id === me.id;
     const side = SIDES[isMine ? 'mine' : 'theirs'];
+    const isNamed = !isMine && !isDirect;
     return (
         <View className={`gap-1 ${side.edge}`}>
-            {opensRun && isMine && <Unseen>You</Unseen>}
+            {opensRun && !isNamed && <Unseen>{isMine ? 'You' : author.name}</Unseen>}
             {opensRun && (
                 <Text variant="small" tone="soft" className={`max-w-full ${side.caption}`}>
-                    {isMine ? when : `${bylineOf(author)} · ${when}`}
+                    {isNamed ? `${bylineOf(author)} · ${when}` : when}
                 </Text>
             )}
             <View className="w-full flex-row items-end gap-[8px]">

@@ -3,6 +3,7 @@ import { useConfirm } from '../../context/DialogContext';
 import { useNow } from '../../context/useNow';
 import { useMembership } from '../../data/membership';
 import { deleteMessage } from '../../data/messages';
+import { partnerIn } from '../../functions/domain/chat';
 import { formatCount } from '../../functions/domain/words';
 import { formatInstant, formatNearDay } from '../../utils/dates';
 import { PhotoMosaic } from '../photos/PhotoMosaic';
@@ -51,6 +52,7 @@ export function MessageRow({ threadId, message, opensDay, opensRun, closesRun, n
                 when={formatInstant(message.createdAt, 'time')}
                 opensRun={opensRun}
                 closesRun={closesRun}
+                isDirect={Boolean(partnerIn(threadId, me.id))}
                 title="Message"
                 path={`threads/${threadId}/messages/${message.id}`}
                 items={[

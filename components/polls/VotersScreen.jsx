@@ -7,11 +7,10 @@ import { usePost } from '../../data/posts';
 import { votersFor } from '../../functions/domain/polls';
 import { excerpt } from '../../functions/domain/words';
 import { PersonRow } from '../members/PersonRow';
-import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { DetailScreen, DetailTitle, UnloadedScreen } from '../shell/DetailScreen';
 import { Chips } from '../ui/Chips';
 import { List } from '../ui/List';
 import { EmptyState } from '../ui/states';
-import { Text } from '../ui/Text';
 
 const NO_NAMES = {
     anonymous: { icon: 'eye-off-outline', title: 'This poll is anonymous', text: 'Nobody can see who chose what.' },
@@ -40,7 +39,7 @@ function Voters({ post }) {
             data={people && sortBy(people, ['foldedName'])}
             header={
                 <>
-                    <Text variant="title">{poll.question}</Text>
+                    <DetailTitle level={2}>{poll.question}</DetailTitle>
                     <Chips label="Option" options={options} value={optionId} onChange={setOptionId} wrap />
                 </>
             }

@@ -13,7 +13,7 @@ import { CommentBar } from '../comments/CommentBar';
 import { Comments } from '../comments/Comments';
 import { NudgeButton } from '../reach/NudgeButton';
 import { SeenButton } from '../reach/SeenTag';
-import { DetailScreen, UnloadedScreen } from '../shell/DetailScreen';
+import { DetailScreen, DetailTitle, UnloadedScreen } from '../shell/DetailScreen';
 import { useExit } from '../shell/useExit';
 import { Markdown } from '../ui/Markdown';
 import { MenuButton } from '../ui/Menu';
@@ -58,9 +58,7 @@ function TaskHeading({ task, now }) {
                 {task.everyone && <Tag label="Everyone" />}
                 {!group && !task.everyone && <Tag label="Assignees only" tone="plum" />}
             </View>
-            <Text variant="title" level={1} selectable>
-                {task.title}
-            </Text>
+            <DetailTitle selectable>{task.title}</DetailTitle>
         </View>
     );
 }
