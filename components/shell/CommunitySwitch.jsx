@@ -14,7 +14,7 @@ export function CommunitySwitch({ lines = 1 }) {
             className="min-h-11 shrink flex-row items-center gap-2.5 rounded-2xl"
         >
             <CommunityMark name={community.name} />
-            <Text variant="strong" numberOfLines={lines} className="shrink">
+            <Text variant="strong" numberOfLines={lines} inBar className="shrink">
                 {community.name}
             </Text>
             <Unseen>switch community</Unseen>

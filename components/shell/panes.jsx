@@ -71,7 +71,7 @@ export function ListPane() {
         <View key={section} className="w-[36%] min-w-[396px] max-w-[420px] border-r border-line">
             <KeyboardStart active={isAtStart} />
             <InPaneContext value>
-                <OpenIdContext value={params[pane.param]}>
+                <OpenIdContext value={params[pane.param] ?? params.item}>
                     <pane.Screen />
                 </OpenIdContext>
             </InPaneContext>

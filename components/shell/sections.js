@@ -1,4 +1,4 @@
-import { useSegments } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useApprovalsBadge } from '../../data/approvals';
 import { useChatBadge } from '../../data/chat';
 import { useMembership } from '../../data/membership';
@@ -53,10 +53,13 @@ export function useCommunitySections() {
     return COMMUNITY_SECTIONS.filter(({ role = 'volunteer' }) => hasRole(me, role));
 }
 
+const HOMES = { post: '', event: 'events', task: 'tasks' };
+
+/** A post belongs to Home, and a reach report to its item's section. */
 export function useCurrentSection() {
-    const segments = useSegments();
-    const section = segments[segments.indexOf('[community]') + 1] ?? '';
-    return section === 'posts' ? '' : section;
+    const [section = '', itemType] = usePathname().split('/').slice(3);
+    if (section === 'reach') return HOMES[itemType];
+    return section === 'posts' ? HOMES.post : section;
 }
 
 /** What is new in each section, by its path. */

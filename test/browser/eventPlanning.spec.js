@@ -166,6 +166,11 @@ test('an event is duplicated as an all-day weekend at a recent location', async 
     await omar.sees(/^Sat, .* – Sun, /);
     await omar.press('Copy address');
     expect(await omar.clipboard()).toBe('Depot, Unit 4');
+
+    await omar.link(/^Seen by/).click();
+    await omar.sees(/^Not seen/);
+    await expect(omar.link('Events')).toHaveAttribute('aria-current', 'page');
+    await expect(omar.link(/Sorting night/)).toBeVisible();
 });
 
 test('the agenda is filtered, and the calendar finds a day’s events', async ({ world, onPhone }) => {
