@@ -1,3 +1,4 @@
+import { DAY } from '../../functions/domain/time';
 import { wallClockOf, zoneCity } from '../../functions/domain/wallClock';
 import { daysFrom, formatInstant } from '../../utils/dates';
 
@@ -8,7 +9,8 @@ export const daysOf = ({ startsAt, endsAt, timeZone }) =>
     [startsAt, endsAt - 1].map((instant) => wallClockOf(instant, timeZone).date);
 
 const spansDays = ({ startsAt, endsAt, timeZone }) =>
-    formatInstant(startsAt, 'day', timeZone) !== formatInstant(endsAt - 1, 'day', timeZone);
+    endsAt - startsAt > 2 * DAY ||
+    formatInstant(startsAt, 'weekday', timeZone) !== formatInstant(endsAt - 1, 'weekday', timeZone);
 
 const isElsewhere = ({ startsAt, timeZone, allDay }) =>
     !allDay && formatInstant(startsAt, 'dayTime', timeZone) !== formatInstant(startsAt, 'dayTime');

@@ -49,7 +49,9 @@ test('guests, a note, a waitlist that moves up, and answers entered by an organi
     const omar = await atDesk(world.omar, event.href);
     await omar.choose('Waiting · 1');
     await omar.sees('1st in line · Bringing my son');
-    await omar.field('Search names').fill('viktor');
+    await omar.field('Search names').fill('crew');
+    await expect(omar.button(/^Vera Novak/)).toContainText('Waiting');
+    await omar.seesNo('Wen Zhao');
     await omar.press(/^Viktor Åberg/);
     await omar.sees('There is no room, so this puts them on the waitlist.');
     await omar.press('Close');

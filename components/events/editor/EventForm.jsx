@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useNow } from '../../../context/useNow';
 import { timesOf } from '../../../functions/domain/eventPlan';
 import { LIMITS } from '../../../functions/domain/limits';
@@ -25,15 +26,21 @@ export function EventForm({ form, invitePlaceholder, canRepeat, belowLocation })
     return (
         <Page>
             <DraftNotice form={form} />
-            <TextField label="Title" limit={LIMITS.title} {...form.field('title')} />
-            <DateTimeField
-                label="Starts"
-                dateOnly={values.allDay}
-                hint={startHint}
-                {...form.field('start')}
-                onChange={(start) => form.set(withStart(values, start))}
-            />
-            <DateTimeField label="Ends" dateOnly={values.allDay} {...form.field('end')} />
+            <TextField label="Title" placeholder="What’s happening?" limit={LIMITS.title} {...form.field('title')} />
+            <View className="flex-row flex-wrap gap-x-6 gap-y-4">
+                <View className="shrink grow basis-80">
+                    <DateTimeField
+                        label="Starts"
+                        dateOnly={values.allDay}
+                        hint={startHint}
+                        {...form.field('start')}
+                        onChange={(start) => form.set(withStart(values, start))}
+                    />
+                </View>
+                <View className="shrink grow basis-80">
+                    <DateTimeField label="Ends" dateOnly={values.allDay} {...form.field('end')} />
+                </View>
+            </View>
             <LocationField now={now} {...form.field('location')} />
             {belowLocation}
             <AudienceField label="Invite" placeholder={invitePlaceholder} {...form.field('audience')} />

@@ -1,5 +1,7 @@
+import { union } from 'es-toolkit/array';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useIsWideDesk } from '../../../context/useIsDesk';
 import { chaseReplies } from '../../../data/events';
 import { useMembership } from '../../../data/membership';
 import { useNotes } from '../../../data/rsvps';
@@ -18,9 +20,19 @@ import { exportGuests } from './exportGuests';
 import { GuestRow } from './GuestRow';
 import { useCounts } from './useCounts';
 
+/** Those of that name, and then those in a group of that name: "drivers" shows how each driver answered. */
+function findGuests(rows, query, groups) {
+    const groupIds = search(groups.all, query, (group) => group.foldedName).map(({ id }) => id);
+    return union(
+        search(rows, query, ({ person }) => person.foldedName ?? ''),
+        rows.filter(({ person }) => person.groupIds.some((groupId) => groupIds.includes(groupId))),
+    );
+}
+
 /** An event's lists, one at a time, below a `header`. Whoever manages the event presses a row to answer for it. */
 export function GuestList({ event, lists, header, now }) {
     const membership = useMembership();
+    const isWideDesk = useIsWideDesk();
     const counts = useCounts(event, lists);
     const notes = useNotes(event);
     const [chosen, setChosen] = useState('going');
@@ -34,10 +46,10 @@ export function GuestList({ event, lists, header, now }) {
     const shown = counts.some(({ value }) => value === chosen) ? chosen : 'going';
     // Someone looking for a name rarely knows which list it is on.
     const rows = query.trim()
-        ? search(
+        ? findGuests(
               counts.flatMap(({ value }) => lists[value]),
               query,
-              ({ person }) => person.foldedName,
+              membership.groups,
           )
         : lists[shown];
 
@@ -57,7 +69,7 @@ export function GuestList({ event, lists, header, now }) {
                         <View className="flex-row flex-wrap items-center gap-2">
                             <SearchBox
                                 label="Search names"
-                                placeholder="Search"
+                                placeholder={isWideDesk ? 'Search a name or a group' : 'Search'}
                                 value={query}
                                 onChange={setQuery}
                                 className="shrink grow basis-28"

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useIsDesk } from '../../../context/useIsDesk';
 import { useMembership } from '../../../data/membership';
 import { STATE_NAMES } from '../../../functions/domain/seats';
@@ -39,7 +40,11 @@ export function GuestRow({ event, row: { person, seat }, note, position, namesLi
                     : groupNamesOf(person, groups)
             }
             trailing={tags}
-            aside={<MessageButton person={person} />}
+            aside={
+                <View className="w-[44px]">
+                    <MessageButton person={person} />
+                </View>
+            }
             onPress={onPress}
         />
     );

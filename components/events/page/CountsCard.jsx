@@ -4,6 +4,7 @@ import { hrefTo } from '../../../data/session';
 import { invitedTo, isAhead } from '../../../functions/domain/events';
 import { countSeats, placesLeft, seatsOf } from '../../../functions/domain/seats';
 import { dotted, formatCount, plural } from '../../../functions/domain/words';
+import { hasLargeText } from '../../shell/hasLargeText';
 import { TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Meter } from '../../ui/Meter';
@@ -56,7 +57,7 @@ export function CountsCard({ event, lists, now, linksToGuests = false, children 
                         accessible
                         role="group"
                         aria-label={`${count} ${label}`}
-                        className={`grow ${counts.length < 5 ? 'basis-16' : ''}`}
+                        className={`grow ${linksToGuests && hasLargeText() ? 'basis-[40%]' : ''}`}
                     >
                         <Text variant="title" tone={STATE_TONES[value]}>
                             {formatCount(count)}

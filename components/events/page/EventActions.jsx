@@ -4,6 +4,7 @@ import { useIsWideDesk } from '../../../context/useIsDesk';
 import { useMembership } from '../../../data/membership';
 import { hrefTo } from '../../../data/session';
 import { manages } from '../../../functions/domain/permissions';
+import { hasLargeText } from '../../shell/hasLargeText';
 import { Button } from '../../ui/Button';
 import { MenuButton, MenuSheet } from '../../ui/Menu';
 import { CancelSheet } from './CancelSheet';
@@ -25,7 +26,7 @@ export function EventActions({ event, lists }) {
     const { me, can } = useMembership();
     const [open, setOpen] = useState(null);
     const isRun = manages(me, event) && event.status === 'scheduled';
-    const hasButtons = useIsWideDesk() && isRun;
+    const hasButtons = useIsWideDesk() && !hasLargeText() && isRun;
     const OpenSheet = SHEETS[open];
 
     const edit = {
