@@ -10,6 +10,7 @@ import { PersonRow } from '../members/PersonRow';
 import { List } from '../ui/List';
 import { EmptyState, NoMatches } from '../ui/states';
 import { SearchBox } from '../ui/TextField';
+import { LEAVING_WARNING } from './GroupsSheet';
 
 const SEARCHED_FROM = 8;
 
@@ -26,7 +27,12 @@ export function GroupMembers({ group, header }) {
                     {managesGroup(community, me, group) && (
                         <View className="flex-row items-center gap-2">
                             <View className="flex-1">
-                                <ChangePeopleButton name={group.name} members={group.members} onSave={save} />
+                                <ChangePeopleButton
+                                    name={group.name}
+                                    members={group.members}
+                                    removalWarning={LEAVING_WARNING}
+                                    onSave={save}
+                                />
                             </View>
                             {isOrganizer && group.members.length > 0 && (
                                 <ExportButton people={group.members} group={group} />

@@ -13,6 +13,7 @@ import { EmptyState, NoMatches } from '../ui/states';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { SearchBox } from '../ui/TextField';
+import { textScale } from '../ui/textScale';
 import { GroupEditor } from './GroupEditor';
 
 const SEARCHED_FROM = 7;
@@ -71,7 +72,7 @@ export function GroupsScreen() {
             create={create}
         >
             <Grid
-                cellWidth={380}
+                cellWidth={380 * textScale()}
                 mostColumns={3}
                 rowClassName="gap-3"
                 cards

@@ -3,6 +3,8 @@ import { ChecklistSheet } from '../members/ChecklistSheet';
 import { IconTile } from '../ui/Icon';
 import { CheckRow } from '../ui/Row';
 
+export const LEAVING_WARNING = 'Whoever leaves a group loses their places at events that invited them only through it.';
+
 export const GroupCheckRow = ({ group, ...row }) => (
     <CheckRow
         leading={<IconTile name="people-outline" tone="warn" />}

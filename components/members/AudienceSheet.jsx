@@ -11,7 +11,7 @@ import { CheckRow } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { NoMatches } from '../ui/states';
 import { SearchBox } from '../ui/TextField';
-import { chosenFirst } from './choices';
+import { chosenFirst } from './chosenFirst';
 import { PersonCheckRow } from './PeopleSheet';
 
 const EVERYONE_ROW = { id: 'everyone', foldedName: 'everyone' };

@@ -4,7 +4,7 @@ import { Button } from '../ui/Button';
 import { PeopleSheet } from './PeopleSheet';
 
 /** Changes who is in something that has a `name` and `members`, through `onSave({ add, remove })`. */
-export function ChangePeopleButton({ name, members, onSave }) {
+export function ChangePeopleButton({ name, members, removalWarning, onSave }) {
     const { directory } = useMembership();
     const [open, setOpen] = useState(false);
     return (
@@ -21,6 +21,7 @@ export function ChangePeopleButton({ name, members, onSave }) {
                     people={directory.active}
                     chosenIds={members.map(({ id }) => id)}
                     action="Save"
+                    removalWarning={removalWarning}
                     needsNetwork
                     onDone={(ids, changes) => onSave(changes)}
                     onClose={() => setOpen(false)}

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { dotted, formatCount, search } from '../../functions/domain/words';
@@ -8,21 +9,18 @@ import { Sheet } from '../ui/Sheet';
 import { NoMatches } from '../ui/states';
 import { Text } from '../ui/Text';
 import { SearchBox } from '../ui/TextField';
-import { changesBetween, chosenFirst } from './choices';
+import { chosenFirst } from './chosenFirst';
 
-function describeChanges(before, after) {
-    if (before.length === 0) return `${formatCount(after.length)} chosen`;
-    const { add, remove } = changesBetween(before, after);
-    return dotted(
-        `${formatCount(after.length)} chosen`,
+const describeChanges = ({ add, remove }) =>
+    dotted(
         add.length > 0 && `${formatCount(add.length)} added`,
         remove.length > 0 && `${formatCount(remove.length)} taken out`,
     );
-}
 
 /**
  * Picks any number of named `items`, starting from `chosenIds`. It closes once `onDone(ids, { add, remove })` has
  * succeeded. The changes count from when it opened, so that a colleague's changes meanwhile can stay.
+ * `removalWarning` shows once something is taken out.
  */
 export function ChecklistSheet({
     title,
@@ -32,6 +30,7 @@ export function ChecklistSheet({
     renderRow,
     chosenIds,
     action = 'Done',
+    removalWarning,
     needsNetwork,
     onDone,
     onClose,
@@ -40,6 +39,7 @@ export function ChecklistSheet({
     const [idsBefore] = useState(chosenIds);
     const [ids, setIds] = useState(chosenIds);
     const chosen = new Set(ids);
+    const changes = { add: difference(ids, idsBefore), remove: difference(idsBefore, ids) };
     const shown = chosenFirst(
         search(items, query, (item) => item.foldedName),
         idsBefore,
@@ -48,7 +48,7 @@ export function ChecklistSheet({
     const allChosen = shownIds.every((id) => chosen.has(id));
 
     async function finish() {
-        await onDone(ids, changesBetween(idsBefore, ids));
+        await onDone(ids, changes);
         onClose();
     }
 
@@ -60,7 +60,7 @@ export function ChecklistSheet({
             </View>
             <View className="-mb-3 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
                 <Text variant="small" tone="soft" className="shrink">
-                    {describeChanges(idsBefore, ids)}
+                    {dotted(`${formatCount(ids.length)} chosen`, idsBefore.length > 0 && describeChanges(changes))}
                 </Text>
                 {shown.length > 1 && (
                     <TextButton
@@ -71,13 +71,18 @@ export function ChecklistSheet({
             </View>
         </View>
     );
+    const footer = (
+        <>
+            {removalWarning && changes.remove.length > 0 && (
+                <Text variant="small" tone="warn">
+                    {removalWarning}
+                </Text>
+            )}
+            <Button title={action} needsNetwork={needsNetwork} onPress={finish} />
+        </>
+    );
     return (
-        <Sheet
-            title={title}
-            onClose={onClose}
-            holdsList
-            footer={<Button title={action} needsNetwork={needsNetwork} onPress={finish} />}
-        >
+        <Sheet title={title} onClose={onClose} holdsList footer={footer}>
             <List
                 data={shown}
                 header={header}

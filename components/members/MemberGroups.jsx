@@ -3,7 +3,7 @@ import { changeGroupsOf } from '../../data/groups';
 import { useMembership } from '../../data/membership';
 import { hrefTo } from '../../data/session';
 import { plural } from '../../functions/domain/words';
-import { GroupsSheet } from '../groups/GroupsSheet';
+import { GroupsSheet, LEAVING_WARNING } from '../groups/GroupsSheet';
 import { RowCard } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -46,6 +46,7 @@ export function MemberGroups({ person }) {
                     groups={groups.all}
                     chosenIds={theirs.map(({ id }) => id)}
                     action="Save"
+                    removalWarning={LEAVING_WARNING}
                     needsNetwork
                     onDone={(ids, changes) => changeGroupsOf(person.id, changes)}
                     onClose={() => setChanging(false)}

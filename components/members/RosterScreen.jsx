@@ -11,6 +11,7 @@ import { inGroup, PEOPLE_FILTERS } from '../groups/peopleFilters';
 import { InviteRow } from '../invites/InviteRow';
 import { ResendNotices } from '../invites/ResendNotices';
 import { useInviteSearch } from '../invites/useInviteSearch';
+import { hasLargeText } from '../shell/hasLargeText';
 import { TopScreen } from '../shell/TopScreen';
 import { ImportCard } from '../spreadsheets/ImportCard';
 import { Chips } from '../ui/Chips';
@@ -33,7 +34,7 @@ const NOBODY = <EmptyState icon="people-outline" title="Nobody on this list" tex
 
 export function RosterScreen({ initialFilter = EVERYONE.value }) {
     const { directory, groups, can, isOrganizer } = useMembership();
-    const isDesk = useIsDesk();
+    const asTable = useIsDesk() && !hasLargeText();
     const [query, setQuery] = useState('');
     const [filter, setFilter] = useState(initialFilter);
     const [groupId, setGroupId] = useState(null);
@@ -52,7 +53,7 @@ export function RosterScreen({ initialFilter = EVERYONE.value }) {
 
     function renderItem(item) {
         if (item.code) return <InviteRow invite={item} />;
-        return isDesk ? (
+        return asTable ? (
             <RosterTableRow person={item} />
         ) : (
             <PersonRow person={item} chevron trailing={leaderTagOf(item)} />
@@ -73,7 +74,7 @@ export function RosterScreen({ initialFilter = EVERYONE.value }) {
                 />
             )}
             {showsInvites && can('invitePeople') && <ResendNotices invites={invites.data ?? []} />}
-            {!showsInvites && isDesk && <RosterTableHead />}
+            {!showsInvites && asTable && <RosterTableHead />}
         </>
     );
     return (

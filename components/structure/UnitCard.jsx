@@ -45,7 +45,7 @@ export function UnitCard({ unit, ...fold }) {
                 className="flex-1 flex-row flex-wrap items-center gap-[10px] rounded-2xl py-[10px] pl-[12px] pr-[4px]"
             >
                 {hasRoom && (head ? <Avatar person={head} /> : <IconTile name="person-outline" tone="soft" />)}
-                <View className="shrink grow basis-24">
+                <View className="shrink grow basis-20">
                     <Text variant="strong" numberOfLines={3}>
                         {unit.name}
                     </Text>

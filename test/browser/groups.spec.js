@@ -34,6 +34,7 @@ test('an organizer makes, fills, renames and deletes a group, and joins another'
     await omar.role('checkbox', /^Wen/).click();
     await omar.role('checkbox', /^Vera/).click();
     await omar.sees('2 chosen · 2 taken out');
+    await omar.sees(/loses their places/);
     const topOf = async (name) => (await omar.role('checkbox', name).boundingBox()).y;
     expect(await topOf(/^Ada/), 'members come before the others').toBeGreaterThan(await topOf(/^Wen/));
     await omar.press('Save');

@@ -1,10 +1,3 @@
-import { difference } from 'es-toolkit/array';
-
-export const changesBetween = (before, after) => ({
-    add: difference(after, before),
-    remove: difference(before, after),
-});
-
 /** What is chosen already leads a picker, where it would otherwise be lost among hundreds. */
 export function chosenFirst(items, ids) {
     const chosen = new Set(ids);
