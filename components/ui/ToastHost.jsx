@@ -33,6 +33,7 @@ const CARDS = {
 /** The host that was mounted last shows the toasts. An overlay has its own, and hands its toast on as it closes. */
 export function ToastHost({ inOverlay = false }) {
     useEffect(() => (inOverlay ? resumeToast : undefined), [inOverlay]);
-    const belowBar = useIsDesk() ? 12 : 68;
-    return <Toast config={CARDS} topOffset={useSafeAreaInsets().top + belowBar} />;
+    // Clear of the bar on a phone, and of the panes' headings and footers at a desk.
+    const position = useIsDesk() ? 'bottom' : 'top';
+    return <Toast config={CARDS} position={position} topOffset={useSafeAreaInsets().top + 68} bottomOffset={96} />;
 }

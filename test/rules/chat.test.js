@@ -120,6 +120,12 @@ test('a read marker is its owner’s, and never moves back', async () => {
     assert.equal(await can('owner', updating(marker, { readAt: new Date(1000) })), false);
 });
 
+test('an inbox marker that began with opened notices can still be read up to a time', async () => {
+    const marker = `members/${vera.id}/markers/inbox`;
+    await world.write(marker, { openedIds: ['one'] });
+    assert.deepEqual(await whoCan(updating(path(marker), { readAt: new Date(2000) })), ['owner']);
+});
+
 test('organizers read reports about others, and only the server writes them', async () => {
     await world.write('reports/one', { authorId: wen.id, reporterId: vera.id });
     await world.write('reports/own', { authorId: world.omar.id, reporterId: vera.id });
