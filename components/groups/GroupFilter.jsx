@@ -5,9 +5,12 @@ import { TextButton } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { ChoiceSheet } from '../ui/SelectField';
 import { Text } from '../ui/Text';
+import { NO_GROUP } from './inGroup';
+
+const ALL_GROUPS = { value: null, label: 'All groups' };
 
 /** Narrows a list to one of `groups`. `wider` are the choices above them; the first is the list unfiltered. */
-export function GroupFilter({ groups, wider = [{ value: null, label: 'All groups' }], value, onChange }) {
+export function GroupFilter({ groups, wider = [ALL_GROUPS], value, onChange }) {
     const membership = useMembership();
     const [open, setOpen] = useState(false);
     const options = [
@@ -34,6 +37,12 @@ export function GroupFilter({ groups, wider = [{ value: null, label: 'All groups
             )}
         </>
     );
+}
+
+/** A `GroupFilter` for a list of people; `inGroup` applies it. */
+export function PeopleFilter(filter) {
+    const wider = [ALL_GROUPS, { value: NO_GROUP, label: 'In no group' }];
+    return useMembership().groups.all.length > 0 && <GroupFilter wider={wider} {...filter} />;
 }
 
 /** Says how a list is narrowed, beside the way back to all of it. */

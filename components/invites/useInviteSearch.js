@@ -1,6 +1,6 @@
 import { usePendingInvites } from '../../data/invites';
 import { fold, search } from '../../functions/domain/words';
-import { inGroup } from '../groups/peopleFilters';
+import { inGroup } from '../groups/inGroup';
 
 /** The pending invites that the roster's search and group filter leave, by name or address. */
 export function useInviteSearch({ enabled, query, groupId }) {

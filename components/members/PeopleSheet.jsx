@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useMembership } from '../../data/membership';
 import { searchPeople } from '../../functions/domain/directory';
-import { GroupFilter } from '../groups/GroupFilter';
-import { inGroup, PEOPLE_FILTERS } from '../groups/peopleFilters';
+import { PeopleFilter } from '../groups/GroupFilter';
+import { inGroup } from '../groups/inGroup';
 import { Avatar } from '../ui/Avatar';
 import { List } from '../ui/List';
 import { CheckRow } from '../ui/Row';
@@ -52,7 +52,7 @@ export function PeopleSheet({ people, ...checklist }) {
     return (
         <ChecklistSheet
             searchLabel="Search people"
-            filter={<GroupFilter wider={PEOPLE_FILTERS} value={groupId} onChange={setGroupId} />}
+            filter={<PeopleFilter value={groupId} onChange={setGroupId} />}
             items={people.filter(inGroup(groupId))}
             renderRow={(person, choice) => <PersonCheckRow person={person} {...choice} />}
             {...checklist}

@@ -6,8 +6,8 @@ import { hrefTo } from '../../data/session';
 import { searchPeople } from '../../functions/domain/directory';
 import { ROLE_NAMES, ROLES } from '../../functions/domain/permissions';
 import { plural } from '../../functions/domain/words';
-import { FilterCaption, GroupFilter } from '../groups/GroupFilter';
-import { inGroup, PEOPLE_FILTERS } from '../groups/peopleFilters';
+import { FilterCaption, PeopleFilter } from '../groups/GroupFilter';
+import { inGroup } from '../groups/inGroup';
 import { InviteRow } from '../invites/InviteRow';
 import { ResendNotices } from '../invites/ResendNotices';
 import { useInviteSearch } from '../invites/useInviteSearch';
@@ -64,7 +64,7 @@ export function RosterScreen({ initialFilter = EVERYONE.value }) {
         <>
             <View className="flex-row items-center gap-2">
                 <SearchBox label="Search people" value={query} onChange={setQuery} className="flex-1" />
-                <GroupFilter wider={PEOPLE_FILTERS} value={groupId} onChange={setGroupId} />
+                <PeopleFilter value={groupId} onChange={setGroupId} />
             </View>
             <Chips label="Show" options={filters.filter(Boolean)} value={filter} onChange={setFilter} />
             {groupId && (

@@ -2,9 +2,11 @@ import { chunk } from 'es-toolkit/array';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { levelsOf } from '../../functions/domain/structure';
+import { textScale } from '../ui/textScale';
 import { CommunityCard, UnitCard } from './UnitCard';
 import { INDENT, UnitTree } from './UnitTree';
 
+const COLUMN_WIDTH = 260;
 const MOST_SQUEEZE = 0.92;
 
 const Stem = () => <View className="h-[20px] w-[2px] self-center bg-soft/40" />;
@@ -29,15 +31,22 @@ function columnsOf(units) {
     return units.reduce((sum, unit) => sum + (isLowest(unit) ? 1 : columnsOf(unit.children)), 0);
 }
 
+function layoutOf(units, frameWidth, usualWidth) {
+    const fitting = (width) => Math.max(1, Math.floor(frameWidth / (width * MOST_SQUEEZE)));
+    const isTight = columnsOf(units) > fitting(usualWidth);
+    // Columns widen for deep branches, whose indents would leave their cards no room.
+    const width = usualWidth + (isTight ? INDENT * Math.max(0, ...units.map((unit) => levelsOf(unit) - 3)) : 0);
+    const abreast = fitting(width);
+    return { isTight, abreast, columnWidth: Math.min(width, frameWidth / abreast) };
+}
+
 function Branch({ unit, hasSiblings, layout, foldOf }) {
     const fold = foldOf(unit);
     const children = fold.isOpen ? unit.children : [];
     const hangs = hasSiblings && (layout.isTight || isLowest(unit));
-    // A column widens for its deeper levels, whose indents would leave their cards no room.
-    const width = layout.columnWidth + (hangs ? INDENT * Math.max(0, levelsOf(unit) - 3) : 0);
     return (
         <>
-            <View className="self-center px-2" style={{ width }}>
+            <View className="self-center px-2" style={{ width: layout.columnWidth }}>
                 <UnitCard unit={unit} {...fold} />
                 {hangs && <UnitTree units={children} foldOf={foldOf} />}
             </View>
@@ -77,28 +86,17 @@ function Level({ units, layout, foldOf }) {
  */
 export function OrgChart({ units, foldOf }) {
     const [frameWidth, setFrameWidth] = useState(0);
-    const [columnWidth, setColumnWidth] = useState(0);
-    const abreast = Math.max(1, Math.floor(frameWidth / (columnWidth * MOST_SQUEEZE)));
-    const layout = {
-        columnWidth: Math.min(columnWidth, frameWidth / abreast),
-        abreast,
-        isTight: columnsOf(units) > abreast,
-    };
+    const layout = layoutOf(units, frameWidth, COLUMN_WIDTH * textScale());
     return (
-        <View onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}>
-            {/* Measured, because a column grows with the text size. */}
-            <View
-                className="h-px w-[16.25rem]"
-                onLayout={({ nativeEvent }) => setColumnWidth(nativeEvent.layout.width)}
-            />
-            {frameWidth > 0 && columnWidth > 0 && (
+        <View className="min-h-px" onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}>
+            {frameWidth > 0 && (
                 <ScrollView horizontal contentContainerClassName="grow justify-center pb-4">
                     <View>
                         <View
                             className="self-center"
                             style={{
                                 minWidth: layout.columnWidth,
-                                maxWidth: layout.columnWidth * Math.min(abreast, 2),
+                                maxWidth: layout.columnWidth * Math.min(layout.abreast, 2),
                             }}
                         >
                             <CommunityCard centered />

@@ -28,13 +28,14 @@ export function UpdateSheet({ event, lists, onClose }) {
     });
 
     const { count } = options.find(({ value }) => value === form.values.to);
+    const offered = options.filter((option) => option.count > 0 || option.value === form.values.to);
     return (
         <Sheet
             title="Send an update"
             onClose={onClose}
             footer={<SubmitButton form={form} title={`Send to ${countPeople(count)}`} disabled={count === 0} />}
         >
-            <Chips label="Send to" options={options} wrap {...form.field('to')} />
+            <Chips label="Send to" options={offered} wrap {...form.field('to')} />
             <TextField
                 label="Update"
                 placeholder="What should they know?"
