@@ -3,10 +3,10 @@ import { useMembership } from '../../data/membership';
 import { bylineOf } from '../../functions/domain/directory';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
+import { WithLinks } from '../ui/Markdown';
 import { Text } from '../ui/Text';
 import { Unseen } from '../ui/Unseen';
 import { BubbleMenu } from './BubbleMenu';
-import { LinkedText } from './LinkedText';
 
 const SIDES = {
     mine: { edge: 'items-end', fill: 'rounded-br-md bg-fill-blue', ink: 'white', caption: 'pr-1' },
@@ -38,7 +38,7 @@ export function Bubble({ remark, when, opensRun = true, closesRun = true, isDire
                     {children}
                     {remark.body !== '' && (
                         <View className={`max-w-full rounded-[20px] px-3.5 py-2.5 ${side.fill}`}>
-                            <LinkedText text={remark.body} tone={side.ink} />
+                            <WithLinks text={remark.body} tone={side.ink} />
                         </View>
                     )}
                 </BubbleMenu>

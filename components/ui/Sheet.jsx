@@ -26,7 +26,7 @@ export function Sheet({ title, onClose, footer, holdsList = false, children }) {
         <Frame label={title} onClose={onClose}>
             <PageContext value={SHEET_PAGE}>
                 <View ref={bar} className="flex-row items-center gap-3 py-2 pl-5 pr-3">
-                    <Text variant="heading" level={2} numberOfLines={2} inBar className="flex-1 py-2">
+                    <Text variant="heading" level={2} numberOfLines={2} inBar className="my-2 flex-1">
                         {title}
                     </Text>
                     <IconButton icon="close" label="Close" look="bare" onPress={onClose} />

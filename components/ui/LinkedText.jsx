@@ -1,7 +1,7 @@
 import LinkifyIt from 'linkify-it';
 import { isSafeLink } from '../../utils/links';
-import { Text } from '../ui/Text';
-import { WebLink } from '../ui/WebLink';
+import { Text } from './Text';
+import { WebLink } from './WebLink';
 
 const linkFinder = new LinkifyIt();
 
