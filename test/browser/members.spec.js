@@ -147,5 +147,7 @@ test('a shared code lets someone join a second community, switch and leave', asy
     await vera.press('Leave community');
     await vera.confirm('Leave');
     await vera.sees('Hill Garden');
+    // The emulator may hold back a change that cut off a listener until another change follows.
+    await garden.as(garden.ada, 'setPermission', { permission: 'createTasks', minRole: 'volunteer' });
     await vera.seesNo('Harbour Food Bank');
 });
