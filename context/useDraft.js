@@ -1,12 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 import { draftNamed } from '../data/drafts';
 
+const UNTOUCHED = { value: undefined, touched: false, restored: false };
+
 /**
- * State that is saved on the device as it changes, under `name`; with no name, plain state. `restored` says that it
- * began from an earlier draft. Key the component by whatever the name depends on.
+ * State that is saved on the device as it changes, under `name`; with no name, plain state. Until then it follows
+ * `initial`, which may begin as an outdated saved copy. `restored` says that it began from an earlier draft. Key the
+ * component by whatever the name depends on.
  */
 export function useDraft(name, initial) {
-    const [state, setState] = useState({ value: initial, touched: false, restored: false });
+    const [state, setState] = useState(UNTOUCHED);
     const draft = useRef(null);
 
     useEffect(() => {
@@ -22,12 +25,16 @@ export function useDraft(name, initial) {
     }, [state]);
 
     const setValue = (next) =>
-        setState((now) => ({ ...now, touched: true, value: typeof next === 'function' ? next(now.value) : next }));
+        setState((now) => ({
+            ...now,
+            touched: true,
+            value: typeof next === 'function' ? next(now.value ?? initial) : next,
+        }));
 
     function discard() {
-        setState({ value: initial, touched: false, restored: false });
+        setState(UNTOUCHED);
         draft.current?.discard();
     }
 
-    return { value: state.value, restored: state.restored, setValue, discard };
+    return { value: state.value ?? initial, restored: state.restored, setValue, discard };
 }

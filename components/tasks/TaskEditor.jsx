@@ -94,10 +94,9 @@ export function EditTaskScreen({ taskId }) {
         exit.back(page);
     }
 
-    // A saved copy may be out of date, so the form starts again from the server's task; typing is kept in its draft.
     return (
         <TaskEditor
-            key={live.confirmed}
+            key={taskId}
             label="Edit task"
             action="Save"
             parent={page}
