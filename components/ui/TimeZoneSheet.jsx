@@ -9,7 +9,15 @@ import { Sheet } from './Sheet';
 import { NoMatches } from './states';
 import { SearchBox } from './TextField';
 
-const ZONES = rawTimeZones.map(({ name, group, countryName, alternativeName, mainCities }) => ({
+const UTC = {
+    name: 'UTC',
+    group: ['UTC', 'Etc/UTC'],
+    countryName: 'Worldwide',
+    alternativeName: 'Universal Time',
+    mainCities: [],
+};
+
+const ZONES = [...rawTimeZones, UTC].map(({ name, group, countryName, alternativeName, mainCities }) => ({
     id: name,
     aliases: group,
     detail: `${countryName} · ${alternativeName}`,
