@@ -53,15 +53,7 @@ async function work([one, other], world, { thread, task }) {
     await one.sees('6 changes will send when you’re back');
 }
 
-// A virtual list's order in the page is not its order on the screen.
-const messagesOn = (visitor) => () =>
-    visitor
-        .text(/^(First|Second|Third): /)
-        .evaluateAll((texts) =>
-            texts
-                .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-                .map((text) => text.textContent),
-        );
+const messagesOn = (visitor) => () => visitor.textsInOrder(/^(First|Second|Third): /);
 
 async function expectEachOnceInOrder(world, { taskId, thread }) {
     const collections = ['posts', `threads/${thread.id}/messages`, `tasks/${taskId}/actions`];

@@ -8,11 +8,11 @@ const postsOf = (visitor) => visitor.role('article');
 const postOf = (visitor, hasText) => postsOf(visitor).filter({ hasText });
 const openMenu = (visitor, text) => postOf(visitor, text).getByRole('button', { name: 'Post options' }).click();
 
-async function scrollDownTo(post) {
+async function scrollTo(post, step = 700) {
     const { mouse } = post.page();
     await mouse.move(200, 400);
     while ((await post.count()) === 0) {
-        await mouse.wheel(0, 700);
+        await mouse.wheel(0, step);
         await post
             .page()
             .evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestIdleCallback(drawn))));
@@ -73,6 +73,16 @@ test('a post is formatted, kept as a draft, published, discussed, edited and del
     await omar.checkAccess();
     await omar.press('Save');
     await expect(postOf(vera, 'Bring waders')).toContainText('Edited');
+
+    // The editor must not stay on the saved copy of a post that was changed from another device.
+    await omar.hasSaved('Bring waders');
+    const page = omar.page.url();
+    const [{ id }] = await world.readAll('posts');
+    await omar.page.goto('/manifest.json');
+    await world.write(`posts/${id}`, { body: 'Bring tall waders' });
+    await omar.page.goto(world.href(`posts/${id}/edit`));
+    await expect(omar.field('Your post')).toHaveValue('Bring tall waders');
+    await omar.page.goto(page);
 
     await omar.press('Post options');
     await omar.press('Delete post');
@@ -136,7 +146,7 @@ test('the wall pages, keeps the reader’s place, and counts what was on screen 
     expect(await world.read('reach/post_old6')).toBeNull();
 
     const note = postOf(vera, 'Note 24.');
-    await scrollDownTo(note);
+    await scrollTo(note);
     await world.write('posts/old24', { commentCount: 2 });
     await note.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await expect.poll(() => world.read('reach/post_old24')).not.toBeNull();
@@ -153,6 +163,19 @@ test('the wall pages, keeps the reader’s place, and counts what was on screen 
     await vera.press('1 new post');
     await expect(postOf(vera, 'Just in')).toBeInViewport();
     await expect(vera.button('1 new post')).toHaveCount(0);
+});
+
+test('posts far behind the reader rest, and are current again on the way back', async ({ world, onPhone }) => {
+    const start = Date.now();
+    const noteOf = (age) =>
+        postBy(world.viktor, { body: `Note ${age}.`, groupIds: [world.crew], at: start - age * MINUTE });
+    await Promise.all(range(110).map((age) => world.write(`posts/old${age}`, noteOf(age))));
+    const vera = await onPhone(world.vera, world.href());
+    await vera.sees('Note 0.');
+    await scrollTo(postOf(vera, 'Note 105.'));
+    await world.write('posts/old25', { body: 'Note 25. Changed' });
+    await scrollTo(postOf(vera, 'Note 25.'), -700);
+    await vera.sees('Note 25. Changed');
 });
 
 test('whatever people write in posts and comments stays text, inside the screen', async ({ world, onPhone }) => {

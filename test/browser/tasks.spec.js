@@ -155,15 +155,7 @@ test('lists put overdue tasks first, and show each person what is theirs to see'
     const hidden = await addTask(world, { title: 'Job of Wen', assigneeIds: [world.wen.id], dueAt: now - 2 * DAY });
 
     const vera = await onPhone(world.vera, world.href());
-    // A virtual list's order in the page is not its order on the screen.
-    const listed = () =>
-        vera
-            .text(/^Job /)
-            .evaluateAll((titles) =>
-                titles
-                    .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-                    .map((title) => title.textContent),
-            );
+    const listed = () => vera.textsInOrder(/^Job /);
     await expect.poll(listed).toEqual(['Job overdue']);
     await vera.checkAccess();
     await vera.link('All tasks').click();

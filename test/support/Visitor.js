@@ -60,6 +60,14 @@ export class Visitor {
     seesNo = (text) => expect(this.text(text)).toHaveCount(0);
     clipboard = () => this.page.evaluate(() => navigator.clipboard.readText());
 
+    /** From top to bottom, since a virtual list's order in the page is not its order on the screen. */
+    textsInOrder = (pattern) =>
+        this.text(pattern).evaluateAll((texts) =>
+            texts
+                .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+                .map((text) => text.textContent),
+        );
+
     async download(press) {
         const [download] = await Promise.all([this.page.waitForEvent('download'), press()]);
         return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
