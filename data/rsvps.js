@@ -1,7 +1,5 @@
 import { manages } from '../functions/domain/permissions';
 import { standingOf } from '../functions/domain/seats';
-import { DAY } from '../functions/domain/time';
-import { startOfDay } from '../utils/dates';
 import { ask } from './ask';
 import { useMembership } from './membership';
 import { inCommunity, myId } from './session';
@@ -16,26 +14,14 @@ const rsvpPath = (eventId) => inCommunity('rsvps', `${eventId}_${myId()}`);
 const notePath = (eventId, userId) => inCommunity('events', eventId, 'notes', userId);
 
 /** A function from an event to where I stand with it; see `standingOf`. */
-export function useMyStanding(now) {
+export function useMyStanding() {
     const { me } = useMembership();
-    // Older answers have long been settled into their events.
-    const { data: recent = [] } = useLive({
-        path: inCommunity('rsvps'),
-        where: [
-            ['userId', '==', me.id],
-            ['updatedAt', '>', new Date(startOfDay(now) - DAY)],
-        ],
-        keepAs: inCommunity('rsvps'),
-    });
     const { entries } = useOutbox();
     return (event) => {
         const queued = entries.findLast(
             ({ write, status }) => status === 'waiting' && write?.path === rsvpPath(event.id),
         );
-        const sent = recent.find(
-            ({ eventId, pending, settledIn }) => eventId === event.id && (pending || settledIn > event.seatsVersion),
-        );
-        return standingOf(event, me.number, queued ? { ...queued.write.data, sending: true } : sent);
+        return standingOf(event, me.number, queued && { ...queued.write.data, sending: true });
     };
 }
 

@@ -49,7 +49,7 @@ export function HomeEvents({ otherwise }) {
     const { me } = useMembership();
     const now = useNow();
     const { data } = useUpcomingEvents(now);
-    const standingWith = useMyStanding(now);
+    const standingWith = useMyStanding();
     if (!data) return null;
 
     const events = data.filter((event) => event.status === 'scheduled');

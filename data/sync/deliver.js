@@ -1,4 +1,4 @@
-import { doc, getDocFromServer, serverTimestamp, writeBatch } from 'firebase/firestore';
+import { doc, getDocFromServer, onSnapshot, serverTimestamp, writeBatch } from 'firebase/firestore';
 import { DAY } from '../../functions/domain/time';
 import { ask } from '../ask';
 import { connection } from '../connection';
@@ -43,11 +43,30 @@ async function deliverWrite(userId, entry) {
     }
 }
 
+/** Resolves when the server has cleared a document's `pending`, or the document can no longer be read. */
+function untilSettled(path) {
+    return new Promise((resolve) => {
+        const follow = (snapshot) => {
+            if (snapshot.metadata.fromCache || snapshot.get('pending')) return;
+            stop();
+            resolve();
+        };
+        const stop = onSnapshot(doc(connection.db, path), { includeMetadataChanges: true }, follow, resolve);
+    });
+}
+
 const deliverCall = ({ call, communityId }) =>
     ask(call.action, { ...call.input, communityId }).then(
         () => LANDED,
         (refusal) => (refusal.code === 'unavailable' ? UNKNOWN : refused(refusal.message)),
     );
 
-/** Sends an outbox entry, at most once in effect. The outcome is 'landed', 'refused' with a reason, or 'unknown'. */
-export const deliver = (userId, entry) => (entry.write ? deliverWrite(userId, entry) : deliverCall(entry));
+/**
+ * Sends an outbox entry, at most once in effect. The outcome is 'landed', 'refused' with a reason, or 'unknown'. What
+ * is written as `pending` has landed only once the server has settled it, so that it shows until its effect does.
+ */
+export async function deliver(userId, entry) {
+    const result = await (entry.write ? deliverWrite(userId, entry) : deliverCall(entry));
+    if (result === LANDED && entry.write?.data?.pending) await untilSettled(entry.write.path);
+    return result;
+}

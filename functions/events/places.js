@@ -9,7 +9,7 @@ import { noticeAbout } from './wording.js';
 
 const KEYS_PER_QUERY = 30;
 
-/** Stores the outcome of `reseatEvent`, and in the same commit tells those who moved up. Returns the seats' version. */
+/** Stores the outcome of `reseatEvent`, and in the same commit tells those who moved up. */
 export async function saveSeats(writer, { communityId, event, ...change }, precondition = { exists: true }) {
     const { movedUp, ...seating } = reseatEvent(event, change);
     writer.update(eventRef(communityId, event.id), seating, precondition);
@@ -24,7 +24,6 @@ export async function saveSeats(writer, { communityId, event, ...change }, preco
             },
         );
     }
-    return seating.seatsVersion;
 }
 
 /** Frees someone's places at the coming events that invited them only through the keys they have lost. */

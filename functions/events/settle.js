@@ -42,13 +42,8 @@ async function settleBatch({ communityId, eventId, now }, size) {
     );
 
     const batch = db.batch();
-    const settledIn = await saveSeats(
-        batch,
-        { communityId, event, answers, now },
-        { lastUpdateTime: stored.updateTime },
-    );
-    for (const { ref, updateTime } of rsvps)
-        batch.update(ref, { pending: false, settledIn }, { lastUpdateTime: updateTime });
+    await saveSeats(batch, { communityId, event, answers, now }, { lastUpdateTime: stored.updateTime });
+    for (const { ref, updateTime } of rsvps) batch.update(ref, { pending: false }, { lastUpdateTime: updateTime });
     await batch.commit();
     return rsvps.length === size;
 }

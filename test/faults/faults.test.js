@@ -44,10 +44,14 @@ async function arrange() {
     return { world, devices, event, planned: await event.read(), taskId, triggers: backend.holdTriggers(world) };
 }
 
-async function drain(devices) {
+/** An answer leaves its outbox only once its trigger has run. */
+async function drain(devices, triggers) {
     for (const device of devices) await device.setConnected(true);
     const isSending = (device) => device.unsent.some(({ status }) => status === 'waiting');
-    while (devices.some(isSending)) await new Promise((resolve) => setTimeout(resolve, 100));
+    while (devices.some(isSending)) {
+        await new Promise((resolve) => setTimeout(resolve, 100));
+        if (triggers) await deliver(triggers, 0);
+    }
 }
 
 /** Delivers triggers in any order, a third of them more than once, until only `leaving` are left. */
@@ -94,7 +98,7 @@ test(
             if (roll(3) === 0) await pick(FAULTS)(device);
             if (turn % ACTIONS_PER_DELIVERY === 0) await deliver(triggers, 15);
         }
-        await drain(devices);
+        await drain(devices, triggers);
         await deliver(triggers, 0);
         expect(devices.flatMap((device) => device.unsent)).toEqual([]);
 

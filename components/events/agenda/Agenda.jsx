@@ -19,7 +19,7 @@ function nameWeek({ startsAt, endsAt, timeZone }, now) {
 
 /** A `List` of the events of a `live` source, under the names of their weeks unless `byWeek` is off. */
 export function Agenda({ live, now, byWeek = true, ...list }) {
-    const standingWith = useMyStanding(now);
+    const standingWith = useMyStanding();
     const openId = useOpenId();
 
     function renderEvent(event, index) {

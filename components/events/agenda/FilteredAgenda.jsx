@@ -22,7 +22,7 @@ export function FilteredAgenda({ upcoming, whose, caption, create, now }) {
     const { me } = useMembership();
     const [filter, setFilter] = useState('upcoming');
     const past = usePastEvents(now, filter === 'past' && whose);
-    const standingWith = useMyStanding(now);
+    const standingWith = useMyStanding();
 
     const lists = {
         upcoming: upcoming.data,

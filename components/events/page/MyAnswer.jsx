@@ -60,7 +60,7 @@ function DropOutButton({ event }) {
 }
 
 export function MyAnswer({ event, now }) {
-    const standing = useMyStanding(now)(event);
+    const standing = useMyStanding()(event);
     const hint = useHint(event, standing, now);
     const note = useMyNote(event.id);
     const [editing, setEditing] = useState(false);
