@@ -6,7 +6,11 @@ import { memberRef } from '../members/membership.js';
 import { saveSeats } from './places.js';
 import { eventRef } from './refs.js';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 2000;
+
+// An answer's own timestamp is set before its commit, so in a rush an earlier one may not be readable yet.
+const byCommitTime = (a, b) =>
+    a.updateTime.seconds - b.updateTime.seconds || a.updateTime.nanoseconds - b.updateTime.nanoseconds;
 
 function answerOf(rsvp, member, event) {
     const { answer, guests, updatedAt, enteredBy } = recordOf(rsvp);
@@ -20,18 +24,16 @@ function answerOf(rsvp, member, event) {
 }
 
 /**
- * Folds the oldest pending answers into the event's seats, and resolves to whether there may be more. A transaction
+ * Folds the oldest pending answers into the event's seats, and resolves to whether there are more. A transaction
  * would hold up everyone who is answering, so each write instead requires that its document has not changed.
  */
 async function settleBatch({ communityId, eventId, now }, size) {
-    const oldestPending = collectionOf(communityId, 'rsvps')
+    const pending = collectionOf(communityId, 'rsvps')
         .where('eventId', '==', eventId)
         .where('pending', '==', true)
         .orderBy('updatedAt');
-    const [stored, { docs: rsvps }] = await Promise.all([
-        eventRef(communityId, eventId).get(),
-        oldestPending.limit(size).get(),
-    ]);
+    const [stored, { docs }] = await Promise.all([eventRef(communityId, eventId).get(), pending.get()]);
+    const rsvps = docs.toSorted(byCommitTime).slice(0, size);
     const event = recordOf(stored);
     if (!event || rsvps.length === 0) return false;
 
@@ -45,7 +47,7 @@ async function settleBatch({ communityId, eventId, now }, size) {
     await saveSeats(batch, { communityId, event, answers, now }, { lastUpdateTime: stored.updateTime });
     for (const { ref, updateTime } of rsvps) batch.update(ref, { pending: false }, { lastUpdateTime: updateTime });
     await batch.commit();
-    return rsvps.length === size;
+    return docs.length > size;
 }
 
 async function settleAll(target) {
