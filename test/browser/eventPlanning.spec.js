@@ -198,6 +198,8 @@ test('the agenda is filtered, and the calendar finds a day’s events', async ({
     if (TUESDAY.slice(0, 7) !== new Date().toISOString().slice(0, 7)) await vera.press('Next month');
     await vera.choose(/^Tuesday.*, 1 event$/);
     await vera.sees('Crew breakfast');
+    const leftEdgeOf = async (day) => (await vera.role('radio', day).first().boundingBox()).x;
+    expect(await leftEdgeOf(/^Sunday/), 'an American week').toBeLessThan(await leftEdgeOf(/^Monday/));
     await vera.checkAccess();
 
     await vera.page.goto(world.href(`groups/${world.crew}?tab=events`));

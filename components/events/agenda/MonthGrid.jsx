@@ -33,9 +33,10 @@ function DayCell({ day, count, selected, isToday, onPress }) {
 /** The month around the date `value`, with a dot for each event. */
 export function MonthGrid({ value, today, countOn, onChange }) {
     const month = dayOf(value).startOf('month');
-    const cells = Math.ceil((month.weekday - 1 + month.daysInMonth) / 7) * 7;
+    const first = month.startOf('week', { useLocaleWeeks: true });
+    const cells = Math.ceil((month.diff(first, 'days').days + month.daysInMonth) / 7) * 7;
     const weeks = chunk(
-        Array.from({ length: cells }, (_, days) => month.startOf('week').plus({ days })),
+        Array.from({ length: cells }, (_, days) => first.plus({ days })),
         7,
     );
     const turn = (months) => onChange(month.plus({ months }).toISODate());
