@@ -15,12 +15,12 @@ import { PhotoTile } from '../photos/PhotoTile';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
 import { DetailScreen, DetailTitle, UnloadedScreen } from '../shell/DetailScreen';
 import { Button } from '../ui/Button';
+import { Grid } from '../ui/Grid';
 import { EmptyState } from '../ui/states';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { AlbumMenu } from './AlbumMenu';
 import { AlbumViewer } from './AlbumViewer';
-import { Grid } from './Grid';
 
 function AlbumHeader({ album, total }) {
     const { directory } = useMembership();

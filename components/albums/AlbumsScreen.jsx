@@ -6,11 +6,11 @@ import { GroupFilter } from '../groups/GroupFilter';
 import { NO_MEDIA_STORE } from '../photos/NoPhotos';
 import { TopScreen } from '../shell/TopScreen';
 import { Button } from '../ui/Button';
+import { Grid } from '../ui/Grid';
 import { EmptyState } from '../ui/states';
 import { textScale } from '../ui/textScale';
 import { AlbumCard } from './AlbumCard';
 import { AlbumEditor } from './AlbumEditor';
-import { Grid } from './Grid';
 
 const CARD_WIDTH = 150;
 const ALL_MINE = [{ value: null, label: 'All shared with me' }];

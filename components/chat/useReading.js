@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useIsInFront } from '../../context/useIsInFront';
 import { useMarker } from '../../data/chat';
 import { useMarkingRead } from '../../data/markers';
 import { useMembership } from '../../data/membership';
 import { useOnline } from '../../data/network';
-import { useIsInFront } from '../ui/useIsInFront';
 
 const MOST_TO_CATCH_UP = 300;
 

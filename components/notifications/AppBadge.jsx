@@ -1,9 +1,9 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
+import { useIsInFront } from '../../context/useIsInFront';
 import { useInboxBadge, useSettling } from '../../data/notifications';
 import { hrefTo } from '../../data/session';
 import { setAppBadge } from '../../utils/localNotifications';
-import { useIsInFront } from '../ui/useIsInFront';
 
 /** Takes what is being looked at off the inbox's badge, and repeats that badge on the app's icon. */
 export function AppBadge() {

@@ -8,10 +8,8 @@ import { toast } from '../ui/toast';
 import { useForm } from '../ui/useForm';
 
 export function NameField({ name }) {
-    // Until something is typed, the field follows the saved name, which another device may change.
     const form = useForm({
-        initial: { displayName: null },
-        toInput: ({ displayName }) => ({ displayName: displayName ?? name }),
+        initial: { displayName: name },
         schema: profileSchema,
         draft: 'name',
         async onSubmit(changes) {
@@ -19,7 +17,6 @@ export function NameField({ name }) {
             toast.done('Name saved');
         },
     });
-    const typed = form.values.displayName ?? name;
     return (
         <View className="gap-2.5">
             <TextField
@@ -30,9 +27,8 @@ export function NameField({ name }) {
                 limit={LIMITS.personName}
                 onSubmit={form.submit}
                 {...form.field('displayName')}
-                value={typed}
             />
-            {typed !== name && (
+            {form.values.displayName !== name && (
                 <View className="flex-row flex-wrap gap-2">
                     <Button title="Cancel" look="outline" className="grow" onPress={form.reset} />
                     <Button title="Save name" className="grow" onPress={form.submit} />

@@ -17,16 +17,18 @@ function Tab({ tab, active, badge, onPress }) {
             label={withBadge(tab.label, badge)}
             aria-current={active ? 'page' : undefined}
             onPress={onPress}
-            className={`h-[50px] basis-0 items-center justify-center rounded-full ${active ? `grow-[1.35] ${tab.fill}` : 'grow'}`}
+            className={`h-[44px] flex-row items-center justify-center gap-[6px] rounded-full ${active ? `px-[13px] ${tab.fill}` : 'w-[44px] shrink'}`}
         >
             <Icon name={active ? tab.icon : `${tab.icon}-outline`} tone={active ? 'white' : 'soft'} />
-            <Text
-                allowFontScaling={false}
-                className={`font-grotesk-bold text-[11px] leading-[15px] ${active ? 'text-white' : 'text-soft'}`}
-            >
-                {tab.label}
-            </Text>
-            <Badge count={badge} className="absolute -top-1 left-1/2 ml-1" />
+            {active && (
+                <Text
+                    allowFontScaling={false}
+                    className="font-grotesk-bold text-[11px] uppercase tracking-[0.6px] text-white"
+                >
+                    {tab.label}
+                </Text>
+            )}
+            <Badge count={badge} className="absolute -top-0.5 right-0" />
         </Touchable>
     );
 }
@@ -47,13 +49,13 @@ export function TabDock({ section, create }) {
 
     return (
         <View
-            className="absolute inset-x-[12px] h-0 flex-row items-end justify-center gap-[8px]"
+            className="absolute inset-x-[12px] h-0 flex-row items-end justify-between gap-[8px]"
             style={{ bottom: insets.bottom + 16 }}
         >
             <View
                 role="navigation"
                 aria-label="Main"
-                className="max-w-[440px] flex-1 flex-row rounded-full border border-line bg-card p-[4px]"
+                className="shrink flex-row rounded-full border border-line bg-card p-[6px]"
                 style={FLOATING}
             >
                 {[...TABS, MORE].map((tab) => (
@@ -69,7 +71,7 @@ export function TabDock({ section, create }) {
             {create && (
                 <Touchable
                     {...create}
-                    className="mb-[4px] h-[52px] w-[52px] items-center justify-center rounded-[18px] bg-fill-blue"
+                    className="mb-[3px] h-[52px] w-[52px] items-center justify-center rounded-[18px] bg-fill-blue"
                     style={GLOWING}
                 >
                     <Icon name="add" tone="white" size={24} />

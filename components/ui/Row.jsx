@@ -1,15 +1,15 @@
 import { View } from 'react-native';
+import { hasLargeText } from './hasLargeText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { textScale } from './textScale';
 import { Touchable } from './Touchable';
 
-const LARGE_TEXT = 1.3;
 const ROOM_FOR_A_WORD = 80;
 
 /** A row's words beside what trails them. Under large text that moves below, where it would squeeze them. */
 function Abreast({ trailing, children }) {
-    if (textScale() < LARGE_TEXT) {
+    if (!hasLargeText()) {
         return (
             <>
                 <View className="min-w-[35%] flex-1">{children}</View>

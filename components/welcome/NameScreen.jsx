@@ -15,8 +15,7 @@ const DELETION_TIME = 3000;
 export function NameScreen() {
     const invitedAs = useMyInvites().data?.find((invite) => invite.name)?.name ?? '';
     const form = useForm({
-        initial: { displayName: null },
-        toInput: ({ displayName }) => ({ displayName: displayName ?? invitedAs }),
+        initial: { displayName: invitedAs },
         schema: profileSchema,
         onSubmit: async ({ displayName }) => !(await signOutIfDeleted()) && createProfile(displayName),
     });
@@ -35,7 +34,6 @@ export function NameScreen() {
                 autoCapitalize="words"
                 onSubmit={form.submit}
                 {...form.field('displayName')}
-                value={form.values.displayName ?? invitedAs}
             />
             <Button title="Continue" onPress={form.submit} />
             <SignedInAs />

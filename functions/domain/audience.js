@@ -25,9 +25,8 @@ export const readersOf = ({ everyone, groupIds, userIds }, authorId) => [
 /** A test for whether a member, or a person of the directory, is addressed. */
 export function addressedBy({ everyone, groupIds, userIds }) {
     const named = new Set([...groupIds, ...userIds]);
-    return (person) =>
-        person.status === 'active' &&
-        (everyone || named.has(person.id) || person.groupIds.some((groupId) => named.has(groupId)));
+    const isNamed = (key) => named.has(key);
+    return (person) => person.status === 'active' && (everyone || person.groupIds.some(isNamed) || isNamed(person.id));
 }
 
 export const peopleIn = (audience, directory) =>

@@ -53,11 +53,8 @@ function Introduction({ event, now }) {
     );
 }
 
-/** Whom to ask, unless that is me. */
 function Organizer({ event }) {
-    const { me, directory } = useMembership();
-    if (event.createdBy === me.id) return null;
-    const person = directory.person(event.createdBy);
+    const person = useMembership().directory.person(event.createdBy);
     return (
         <View className="-my-2.5">
             <PersonRow person={person} detail="Organizer" divided={false} aside={<MessageButton person={person} />} />

@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit/array';
 import { useWindowDimensions, View } from 'react-native';
-import { List } from '../ui/List';
+import { List } from './List';
 
 /** A `List` with as many items abreast as get `cellWidth` each, up to `mostColumns`. `rowClassName` spaces them. */
 export function Grid({ live, cellWidth, mostColumns, rowClassName, renderCell, ...list }) {
