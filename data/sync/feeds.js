@@ -1,4 +1,5 @@
 import { listen } from './listen';
+import { concerns, layOver } from './overlay';
 import { openSavedCopies } from './savedCopies';
 import { idOf, isDocument, parentOf } from './source';
 
@@ -110,6 +111,15 @@ export function feedFor(source) {
     const key = JSON.stringify(source);
     if (!feeds.has(key)) feeds.set(key, new Feed(key, source));
     return feeds.get(key);
+}
+
+/** A write can land, and leave the outbox, before a feed has heard from the server. Such a feed takes it in. */
+export function keepLanded(entry) {
+    for (const feed of feeds.values()) {
+        const { data, confirmed } = feed.state;
+        if (!confirmed && data !== undefined && concerns(feed.source, entry))
+            feed.prime(layOver(feed.source, data, [entry]));
+    }
 }
 
 /** Drops everything that was read for one person, and opens the next one's saved copies. */

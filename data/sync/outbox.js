@@ -5,7 +5,7 @@ import { newId, nextSequence } from '../ids';
 import { isOnline, useNetwork } from '../network';
 import { currentCommunityId } from '../session';
 import { deliver, MARKER_LIFETIME } from './deliver';
-import { forgetCopies } from './feeds';
+import { forgetCopies, keepLanded } from './feeds';
 
 const RETRY_DELAY = 15_000;
 
@@ -61,6 +61,7 @@ export const discardEntry = (entryId) =>
 async function send(userId, entry) {
     inFlight.add(entry.id);
     const { outcome, reason } = await deliver(userId, entry);
+    if (outcome === 'landed' && userId === useOutbox.getState().userId) keepLanded(entry);
     if (outcome === 'unknown') await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY));
     else if (outcome === 'refused' && entry.label) await amendEntry(entry.id, { status: 'refused', reason });
     else await discardEntry(entry.id);

@@ -106,6 +106,18 @@ test('two tabs that were offline send each thing once and in order', async ({ wo
     for (const tab of tabs) await tab.seesNo(/could not be sent/);
 });
 
+test('a tick that lands before the listeners have answered stays on screen', async ({ world, onPhone }) => {
+    const taskId = await addTask(world);
+    const vera = await onPhone(world.vera, world.href(`tasks/${taskId}`));
+    await vera.hasSaved('Gloves');
+    await vera.page.route(/\/Listen\/channel/, () => {});
+    await vera.page.reload();
+    await gloves(vera).click();
+    await expect.poll(() => world.readAll(`tasks/${taskId}/actions`)).toHaveLength(1);
+    await vera.page.waitForFunction(() => !Object.keys(localStorage).join().includes('/outbox/'));
+    await expect(gloves(vera)).toBeChecked();
+});
+
 test('someone removed while offline has each thing refused, and can copy what they wrote', async ({
     world,
     onPhone,
