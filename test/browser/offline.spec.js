@@ -110,11 +110,18 @@ test('a tick that lands before the listeners have answered stays on screen', asy
     const taskId = await addTask(world);
     const vera = await onPhone(world.vera, world.href(`tasks/${taskId}`));
     await vera.hasSaved('Gloves');
-    await vera.page.route(/\/Listen\/channel/, () => {});
+    let letListen;
+    const mayListen = new Promise((resolve) => (letListen = resolve));
+    await vera.page.route(/\/Listen\/channel/, (route) => mayListen.then(() => route.fallback()));
     await vera.page.reload();
     await gloves(vera).click();
     await expect.poll(() => world.readAll(`tasks/${taskId}/actions`)).toHaveLength(1);
     await vera.page.waitForFunction(() => !Object.keys(localStorage).join().includes('/outbox/'));
+    await expect(gloves(vera)).toBeChecked();
+
+    letListen();
+    await world.write(`tasks/${taskId}`, { title: 'Load the van' });
+    await vera.sees('Load the van');
     await expect(gloves(vera)).toBeChecked();
 });
 
