@@ -108,21 +108,27 @@ test('two tabs that were offline send each thing once and in order', async ({ wo
 
 test('a tick that lands before the listeners have answered stays on screen', async ({ world, onPhone }) => {
     const taskId = await addTask(world);
-    const vera = await onPhone(world.vera, world.href(`tasks/${taskId}`));
-    await vera.hasSaved('Gloves');
+    // Its creator has no notice of it to mark as read, so the reload interrupts no write.
+    const omar = await onPhone(world.omar, world.href(`tasks/${taskId}`));
+    await omar.hasSaved('Gloves');
     let letListen;
     const mayListen = new Promise((resolve) => (letListen = resolve));
-    await vera.page.route(/\/Listen\/channel/, (route) => mayListen.then(() => route.fallback()));
-    await vera.page.reload();
-    await gloves(vera).click();
+    await omar.page.route(/\/Listen\/channel/, (route) => mayListen.then(() => route.fallback()));
+    await omar.page.reload();
+    await gloves(omar).click();
     await expect.poll(() => world.readAll(`tasks/${taskId}/actions`)).toHaveLength(1);
-    await vera.page.waitForFunction(() => !Object.keys(localStorage).join().includes('/outbox/'));
-    await expect(gloves(vera)).toBeChecked();
+    await omar.page.waitForFunction(
+        () =>
+            !Object.entries(localStorage).some(
+                ([key, entry]) => key.includes('/outbox/') && entry.includes('subTaskId'),
+            ),
+    );
+    await expect(gloves(omar)).toBeChecked();
 
     letListen();
     await world.write(`tasks/${taskId}`, { title: 'Load the van' });
-    await vera.sees('Load the van');
-    await expect(gloves(vera)).toBeChecked();
+    await omar.sees('Load the van');
+    await expect(gloves(omar)).toBeChecked();
 });
 
 test('someone removed while offline has each thing refused, and can copy what they wrote', async ({
