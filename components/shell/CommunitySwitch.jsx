@@ -8,11 +8,7 @@ import { Unseen } from '../ui/Unseen';
 export function CommunitySwitch({ lines = 1 }) {
     const { community } = useMembership();
     return (
-        <Touchable
-            href="/communities"
-
-            className="min-h-11 shrink flex-row items-center gap-2.5 rounded-2xl"
-        >
+        <Touchable href="/communities" className="min-h-11 shrink flex-row items-center gap-2.5 rounded-2xl">
             <CommunityMark name={community.name} />
             <Text variant="strong" numberOfLines={lines} inBar className="shrink">
                 {community.name}

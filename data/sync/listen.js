@@ -6,10 +6,13 @@ import { isUsable } from './shapes';
 import { arrange, isDocument } from './source';
 
 const MAX_DISJUNCTIONS = 30;
+const WITH_METADATA = { includeMetadataChanges: true };
 
 function recordOf(snapshot) {
     const record = toRecord(snapshot.id, snapshot.data({ serverTimestamps: 'estimate' }));
-    return isUsable(snapshot.ref.parent.id, record) ? record : null;
+    if (!record || !isUsable(snapshot.ref.parent.id, record)) return null;
+    // A write leaves the outbox when it is acknowledged, but its times stay estimates until the server's copy arrives.
+    return snapshot.metadata.hasPendingWrites ? { ...record, sending: true } : record;
 }
 
 function toQuery({ path, everywhere, where = [], orderBy = [], limit }) {
@@ -39,7 +42,7 @@ function listenToQuery(source, onResult, onError) {
     const records = new Map();
     let data = [];
     const onSnapshot = (snapshot) => {
-        const changes = snapshot.docChanges();
+        const changes = snapshot.docChanges(WITH_METADATA);
         for (const { type, doc } of changes) {
             if (type === 'removed') records.delete(doc.ref.path);
             else records.set(doc.ref.path, recordOf(doc));
@@ -47,7 +50,7 @@ function listenToQuery(source, onResult, onError) {
         if (changes.length > 0) data = snapshot.docs.flatMap((doc) => records.get(doc.ref.path) ?? []);
         onResult({ data, isFull: snapshot.size >= source.limit, ...snapshot.metadata });
     };
-    return firestore.onSnapshot(toQuery(source), { includeMetadataChanges: true }, onSnapshot, onError);
+    return firestore.onSnapshot(toQuery(source), WITH_METADATA, onSnapshot, onError);
 }
 
 /** Calls `onResult({ data, isFull, fromCache, hasPendingWrites })` as a source changes, until it is stopped. */
@@ -55,7 +58,7 @@ export function listen(source, onResult, onError) {
     if (isDocument(source)) {
         const onSnapshot = (snapshot) => onResult({ data: recordOf(snapshot), ...snapshot.metadata });
         const ref = firestore.doc(connection.db, source.path);
-        return firestore.onSnapshot(ref, { includeMetadataChanges: true }, onSnapshot, onError);
+        return firestore.onSnapshot(ref, WITH_METADATA, onSnapshot, onError);
     }
 
     const parts = split(source);

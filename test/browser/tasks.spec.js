@@ -84,6 +84,19 @@ test('check 6: ticking all three sub-tasks finishes a task, and unticking one re
     await vera.seesNo('Which van?');
 });
 
+test('a checkbox changes once for each tap, also on a phone whose clock is slow', async ({ world, onPhone }) => {
+    const taskId = await addTask(world);
+    const vera = await onPhone(world.vera, world.href(`tasks/${taskId}`));
+    await vera.page.clock.setSystemTime(Date.now() - 5 * MINUTE);
+    const statesOfGloves = await recordStates(subTask(vera, 'Gloves'));
+    const taps = [true, false, true, false, true, false];
+    for (const done of taps) {
+        await subTask(vera, 'Gloves').click();
+        await expect.poll(async () => (await world.read(`tasks/${taskId}`)).subTasks[0].done).toBe(done);
+    }
+    expect(await statesOfGloves()).toEqual(taps);
+});
+
 // A sweep covers every community, so no other browser test may give a task a reminder.
 test('check 7: a reminder is pushed to the assignee one hour before the due time', async ({ world, onPhone }) => {
     const due = wallClockOf(Date.now() + 2 * HOUR, 'UTC');
