@@ -8,6 +8,7 @@ import { EmptyState, Unloaded } from '../ui/states';
 import { Text } from '../ui/Text';
 import { PageTitle } from './PageTitle';
 import { SyncBanner } from './SyncBanner';
+import { useAndroidBack } from './useAndroidBack';
 import { useExit } from './useExit';
 
 const LONG_TITLE = 70;
@@ -33,6 +34,7 @@ export function DetailScreen({
     const isDesk = useIsDesk();
     const isWideDesk = useIsWideDesk();
     const insets = useSafeAreaInsets();
+    useAndroidBack(parent);
     const page = {
         masthead: null,
         column: `${wide ? 'max-w-wide' : 'max-w-column'} ${isWideDesk ? 'px-8' : 'px-4'}`,

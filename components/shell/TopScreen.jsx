@@ -10,6 +10,9 @@ import { AppBar } from './AppBar';
 import { PageTitle } from './PageTitle';
 import { SyncBanner } from './SyncBanner';
 import { DOCK_SPACE, TabDock } from './TabDock';
+import { useAndroidBack } from './useAndroidBack';
+
+const HOME = '';
 
 /** True inside the narrow list that stands beside a detail screen at a desk. */
 export const InPaneContext = createContext(false);
@@ -22,6 +25,7 @@ export function TopScreen({ section, title, eyebrow, headline, actions, create, 
     const isDesk = useIsDesk();
     const inPane = use(InPaneContext);
     const insets = useSafeAreaInsets();
+    useAndroidBack(section === HOME || inPane ? null : HOME);
 
     const masthead = (
         <Masthead eyebrow={eyebrow} headline={headline}>

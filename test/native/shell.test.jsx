@@ -1,9 +1,9 @@
 import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { redirectSystemPath } from '../../app/+native-intent';
-import { backend, openApp, press, sees, type } from '../support/native/app';
+import { backend, findControl, openApp, press, sees, type } from '../support/native/app';
 
 const deviceTokensOf = (person) => backend.readAll(backend.userRef(person.id).collection('deviceTokens'));
 const promoteWen = (world) => world.as(world.ada, 'changeRole', { userId: world.wen.id, role: 'organizer' });
@@ -36,6 +36,23 @@ test('a mailed link that opens the closed app leads to the finishing screen', ()
         '/finish-sign-in?oobCode=abc&next=%2F',
     );
 });
+
+if (Platform.OS === 'android') {
+    test('from a link that opened the closed app, Back leads up to Home and only then out', async () => {
+        const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+        const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+        const world = await backend.createWorld();
+        await openApp(world.vera, world.href(`groups/${world.crew}`));
+        await sees('Saturday Crew');
+        await pressBack();
+        await findControl(/^Saturday Crew/, 'link');
+        await pressBack();
+        await sees('No posts yet');
+        expect(exitApp).not.toHaveBeenCalled();
+        await pressBack();
+        expect(exitApp).toHaveBeenCalledTimes(1);
+    });
+}
 
 test('an organizer makes a group in the bottom sheet', async () => {
     const world = await backend.createWorld();
