@@ -34,7 +34,7 @@ export function useWall(groupId) {
 export const usePost = (postId) => useLive({ path: postPath(postId) });
 
 /** Until the server has a post, nothing below it can be read or written. */
-export const isUnpublished = (post) => Boolean(post.sending && !post.editedAt);
+export { isUnpublished } from './sync/source';
 
 export const publishPost = (postId, { body, photos, poll, audience }) =>
     enqueueWithPhotos({

@@ -31,10 +31,15 @@ const OPERATORS = {
 export const matches = ({ where = [] }, row) =>
     where.every(([field, operator, value]) => OPERATORS[operator](row[field], value));
 
+/** A new record that the server has yet to stamp. It will be the newest, whatever this device's clock says. */
+export const isUnpublished = (record) => Boolean(record.sending && !record.editedAt);
+
 /** Each row once, in the source's order. Of rows with one id, the first stays. */
 export function arrange({ orderBy: order = [] }, rows) {
-    const fields = order.map(([field]) => field);
-    const directions = order.map(([, direction]) => direction);
+    const [leadingField, leadingDirection] = order[0] ?? [];
+    const criteria = leadingField === 'createdAt' ? [[isUnpublished, leadingDirection], ...order] : order;
+    const fields = criteria.map(([field]) => field);
+    const directions = criteria.map(([, direction]) => direction);
     return orderBy(
         uniqBy(rows, (row) => row.id),
         fields,

@@ -1,3 +1,4 @@
+import { MINUTE } from '../../functions/domain/time.js';
 import { expect, test } from '../support/browser.js';
 import { send, threadIn } from '../support/chat.js';
 import { addTask } from '../support/tasks.js';
@@ -23,6 +24,8 @@ async function loseConnection(world, onPhone) {
     await vera.link(/^Chat/).click();
     await vera.link(/^Saturday Crew/).click();
     await vera.hasSaved('"body":"Morning"');
+    await expect.poll(() => world.readAll(`reach/task_${taskId}/receipts`)).toHaveLength(1);
+    await vera.hasSentAll();
     await vera.goOffline();
     return { vera, ...places };
 }
@@ -117,18 +120,29 @@ test('a tick that lands before the listeners have answered stays on screen', asy
     await omar.page.reload();
     await gloves(omar).click();
     await expect.poll(() => world.readAll(`tasks/${taskId}/actions`)).toHaveLength(1);
-    await omar.page.waitForFunction(
-        () =>
-            !Object.entries(localStorage).some(
-                ([key, entry]) => key.includes('/outbox/') && entry.includes('subTaskId'),
-            ),
-    );
+    await omar.hasSentAll();
     await expect(gloves(omar)).toBeChecked();
 
     letListen();
     await world.write(`tasks/${taskId}`, { title: 'Load the van' });
     await omar.sees('Load the van');
     await expect(gloves(omar)).toBeChecked();
+});
+
+test('an unsent comment stands after the others, also on a phone whose clock is slow', async ({ world, onPhone }) => {
+    const vera = await onPhone(world.vera, world.href(`tasks/${await addTask(world)}`));
+    await vera.page.clock.setSystemTime(Date.now() - 5 * MINUTE);
+    async function comment(text) {
+        await vera.field('Add a comment').fill(text);
+        await vera.press('Send');
+        await expect(vera.field('Add a comment')).toHaveValue('');
+    }
+    const [sent, ...unsent] = MESSAGES;
+    await comment(sent);
+    await vera.hasSaved(sent);
+    await vera.goOffline();
+    for (const text of unsent) await comment(text);
+    await expect.poll(messagesOn(vera)).toEqual(MESSAGES);
 });
 
 test('someone removed while offline has each thing refused, and can copy what they wrote', async ({

@@ -53,9 +53,7 @@ for (const release of RELEASES) {
         await visitor.press(/^1 change could not be sent/);
         await visitor.sees(/waited for more than a month/);
         await visitor.press('Send now');
-        await expect
-            .poll(() => visitor.page.evaluate(() => Object.keys(localStorage).join()))
-            .not.toContain('/outbox/');
+        await visitor.hasSentAll();
         await visitor.sees('A message written offline');
 
         await visitor.page.goto(hrefOf('[community]'));

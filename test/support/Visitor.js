@@ -81,6 +81,9 @@ export class Visitor {
             text,
         );
 
+    hasSentAll = () =>
+        this.page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('/outbox/')));
+
     /** Cuts the network, once the service worker holds the app's own files. */
     async goOffline() {
         await this.page.waitForFunction(() => navigator.serviceWorker.controller);
