@@ -10,9 +10,11 @@ import { GoingFaces } from './GoingFaces';
 import { StandingTag } from './StandingTag';
 import { describeHours, describeRepeat, isOn } from './wording';
 
+const unbroken = (words) => words.replaceAll(' ', '\u00A0');
+
 function describeRest(left, { maybe, waiting }) {
     if (left === null) return maybe > 0 && `${formatCount(maybe)} maybe`;
-    if (left > 0) return `${plural(left, 'place')} left`;
+    if (left > 0) return unbroken(`${plural(left, 'place')} left`);
     return waiting > 0 ? `${formatCount(waiting)} waiting` : 'Full';
 }
 

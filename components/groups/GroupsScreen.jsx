@@ -23,8 +23,13 @@ function GroupCard({ group, isMine }) {
         <Card href={hrefTo(`groups/${group.id}`)} className="grow justify-between gap-3">
             <View className="flex-row items-center gap-3">
                 <IconTile name="people" tone="warn" />
-                <View className="flex-1">
-                    <Text variant="heading">{group.name}</Text>
+                <View className="flex-1 gap-0.5">
+                    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+                        <Text variant="heading" className="shrink">
+                            {group.name}
+                        </Text>
+                        {isMine && <Tag label="Yours" tone="good" />}
+                    </View>
                     {Boolean(group.description) && (
                         <Text variant="small" tone="soft" numberOfLines={2}>
                             {group.description}
@@ -38,7 +43,6 @@ function GroupCard({ group, isMine }) {
                     {plural(group.members.length, 'member')}
                 </Text>
                 {Boolean(group.category) && <Tag name={group.category} tone="plum" />}
-                {isMine && <Tag label="Yours" tone="good" />}
             </View>
         </Card>
     );

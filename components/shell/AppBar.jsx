@@ -22,11 +22,7 @@ export function AppBar() {
                 badge={unread}
                 href={hrefTo('notifications')}
             />
-            <Touchable
-                href={hrefTo('profile')}
-
-                className="h-[44px] w-[44px] items-end justify-center rounded-full"
-            >
+            <Touchable href={hrefTo('profile')} className="h-[44px] w-[44px] items-end justify-center rounded-full">
                 <Unseen>Profile</Unseen>
                 <Avatar person={me} size={38} />
             </Touchable>

@@ -28,7 +28,6 @@ export function MoreScreen() {
                         <Row
                             key={path}
                             href={hrefTo(path)}
-
                             leading={<IconTile name={`${icon}-outline`} tone={tone} />}
                             title={label}
                             detail={detail}

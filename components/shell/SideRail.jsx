@@ -61,7 +61,6 @@ export function SideRail() {
             <View className="px-3.5 pb-2">
                 <Row
                     href={hrefTo('profile')}
-
                     leading={<Avatar person={me} />}
                     title={me.name}
                     detail={ROLE_NAMES[me.role]}

@@ -21,13 +21,13 @@ export const INBOX = { path: 'notifications', label: 'Notifications', icon: 'not
 const COMMUNITY_SECTIONS = [
     { path: 'groups', label: 'Groups', icon: 'people', tone: 'warn', detail: 'Teams, places and projects' },
     { path: 'roster', label: 'Roster', icon: 'id-card', tone: 'accent', detail: 'Everyone in the community' },
-    { path: 'albums', label: 'Albums', icon: 'images', tone: 'plum', detail: 'Photos from what you did together' },
+    { path: 'albums', label: 'Albums', icon: 'images', tone: 'plum', detail: 'Photos of your work together' },
     {
         path: 'approvals',
         label: 'Approvals',
         icon: 'shield-checkmark',
         tone: 'good',
-        detail: 'Ask for a sign-off, or give one',
+        detail: 'Ask for or give a sign-off',
     },
     { path: 'structure', label: 'Org structure', icon: 'git-network', tone: 'accent', detail: 'Who leads what' },
     {
@@ -43,7 +43,7 @@ const COMMUNITY_SECTIONS = [
         label: 'Settings',
         icon: 'settings',
         tone: 'soft',
-        detail: 'Privacy, permissions and approval chains',
+        detail: 'Privacy, permissions, approvals',
         role: 'admin',
     },
 ];

@@ -184,7 +184,7 @@ test('the agenda is filtered, and the calendar finds a day’s events', async ({
     await expect(vera.heading(/^Week of/)).toHaveCount(2);
     await vera.checkAccess();
     await vera.choose('Going');
-    await expect(vera.link(/Sorting night|Crew/)).toHaveText(/1 going · 14 places left.*Going$/);
+    await expect(vera.link(/Sorting night|Crew/)).toHaveText(/1 going · 14\splaces\sleft.*Going$/);
     await vera.choose('To answer · 2');
     await expect(vera.link(/To answer$/)).toHaveCount(2);
     await vera.choose('Past');

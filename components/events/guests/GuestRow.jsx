@@ -6,6 +6,7 @@ import { dotted, excerpt, plural } from '../../../functions/domain/words';
 import { daysFrom, formatInstant } from '../../../utils/dates';
 import { MessageButton } from '../../chat/MessageButton';
 import { groupNamesOf, PersonRow } from '../../members/PersonRow';
+import { hasLargeText } from '../../ui/hasLargeText';
 import { Tag } from '../../ui/Tag';
 import { ordinal, STATE_TONES } from '../wording';
 
@@ -16,7 +17,7 @@ function describeOrigin({ enteredBy, answeredAt }, note, directory, now) {
 
 export function GuestRow({ event, row: { person, seat }, note, position, namesList, now, onPress }) {
     const { directory, groups } = useMembership();
-    const isDesk = useIsDesk();
+    const hasRoomForGroup = useIsDesk() && !hasLargeText();
     const state = seat?.state ?? 'noReply';
     // Where one group is invited, its name would be on every row.
     const sharedId = event.invitedGroupIds.length === 1 && event.invitedGroupIds[0];
@@ -27,7 +28,7 @@ export function GuestRow({ event, row: { person, seat }, note, position, namesLi
             {namesList ? (
                 <Tag label={STATE_NAMES[state]} tone={STATE_TONES[state]} />
             ) : (
-                isDesk && seat && group && <Tag name={excerpt(group.name, 18)} tone="plum" />
+                hasRoomForGroup && seat && group && <Tag name={excerpt(group.name, 18)} tone="plum" />
             )}
         </>
     );
