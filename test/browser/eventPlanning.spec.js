@@ -206,3 +206,22 @@ test('the agenda is filtered, and the calendar finds a day’s events', async ({
     await vera.sees('Crew breakfast');
     await vera.seesNo('Sorting night');
 });
+
+test('a new start from a date that was moved alone adds no weekday to its series', async ({ world, atDesk }) => {
+    const event = await planEvent(world, { repeat: repeating(null, { until: addDays(TUESDAY, 20) }) });
+    await event.edit(on(addDays(TUESDAY, 1)));
+    const omar = await atDesk(world.omar, event.href);
+    await omar.press('Edit');
+    await omar.link('This and following').click();
+    await omar.field('Starts time').fill('17:00');
+    await omar.press('Save');
+    const starts = async () => (await event.dates()).map(({ startsAt }) => new Date(startsAt).toISOString());
+    const atFive = (days) => `${addDays(TUESDAY, days)}T17:00:00.000Z`;
+    await expect.poll(starts).toEqual([1, 7, 14].map(atFive));
+
+    await omar.press('Edit');
+    await omar.link('This and following').click();
+    await omar.field('Starts date').fill(addDays(TUESDAY, 2));
+    await omar.press('Save');
+    await expect.poll(starts).toEqual([2, 9, 16].map(atFive));
+});

@@ -9,10 +9,13 @@ const onTheClock = (moment) => instantOf(moment, 'UTC');
 
 /** The rule of a series whose first date has moved. */
 function followStart(repeat, from, to) {
+    if (from === to) return repeat;
     if (repeat.pattern === 'monthlyByLastWeekday' && !isLastWeekday(to))
         return { ...repeat, pattern: 'monthlyByWeekday' };
     if (repeat.weekdays.includes(weekdayOf(to))) return repeat;
-    return { ...repeat, weekdays: [...repeat.weekdays.filter((day) => day !== weekdayOf(from)), weekdayOf(to)] };
+    // A date that was moved alone is on none of the rule's days, and once a week must stay once a week.
+    const left = repeat.weekdays.length === 1 ? repeat.weekdays[0] : weekdayOf(from);
+    return { ...repeat, weekdays: [...repeat.weekdays.filter((day) => day !== left), weekdayOf(to)] };
 }
 
 /**
