@@ -13,7 +13,8 @@ import { permissionObjection } from '../domain/permissions.js';
 import { invalid, refuseIf } from '../domain/refusal.js';
 import { reseatEvent } from '../domain/seating.js';
 import { packSeats } from '../domain/seats.js';
-import { asDate, DAY, HOUR, MINUTE } from '../domain/time.js';
+import { asDate, DAY, MINUTE } from '../domain/time.js';
+import { addDays, instantOf, wallClockOf } from '../domain/wallClock.js';
 import { formatCount } from '../domain/words.js';
 import { existingAudience } from '../groups/existing.js';
 import { readDirectory } from '../members/membership.js';
@@ -27,12 +28,14 @@ const TOO_MANY_NAMES = `A series can name at most ${formatCount(LIMITS.namesPerS
 const UNANSWERED = { status: 'scheduled', cancelReason: '', seats: packSeats([]), seatsVersion: 0, chasedAt: null };
 
 // An all-day event starts at midnight, when nobody wants a reminder.
-const MORNING = 9 * HOUR;
+const MORNING = '09:00';
 
-function dueAt({ startsAt, allDay, reminderMinutesBefore }) {
+function dueAt({ startsAt, allDay, timeZone, reminderMinutesBefore }) {
     if (reminderMinutesBefore === null) return null;
     const notice = reminderMinutesBefore * MINUTE;
-    return allDay ? startsAt + MORNING - Math.max(notice, DAY) : startsAt - notice;
+    if (!allDay) return startsAt - notice;
+    const date = addDays(wallClockOf(startsAt, timeZone).date, -Math.ceil(notice / DAY));
+    return instantOf({ date, time: MORNING }, timeZone);
 }
 
 /** A reminder that is already due, or sent, stays so until the start or the offset changes. */

@@ -212,6 +212,12 @@ test('an all-day event reminds in the morning', async () => {
     assert.equal((await event.read()).remindAt, Date.UTC(2027, 3, 19, 9));
 });
 
+test('an all-day event reminds at 9:00 also when the clocks change in between', async () => {
+    const plan = { ...on('2027-11-02'), allDay: true, timeZone: 'Europe/London', reminderMinutesBefore: 7 * 24 * 60 };
+    const { event } = await arrange(plan);
+    assert.equal((await event.read()).remindAt, Date.parse('2027-10-26T09:00+01:00'));
+});
+
 test('a creator who may no longer create events adds no dates', async () => {
     const { event, as, ada, omar } = await arrange();
     await as(ada, 'changeRole', { userId: omar.id, role: 'volunteer' });
