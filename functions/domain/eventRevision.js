@@ -1,4 +1,4 @@
-import { difference, minBy, union } from 'es-toolkit/array';
+import { difference, minBy, sortBy, union, zip } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { fieldsOf, movedTo, planOf } from './eventPlan.js';
 import { CANCELLED } from './events.js';
@@ -35,6 +35,17 @@ function pairWithSlots(events, slots, moves) {
     return [...pairs, ...open.map((slot) => [null, slot])];
 }
 
+/** Pairs for a series with a new first date. Where one date would leap over those that stay, they all move. */
+function pairAfterMove(events, slots) {
+    const pairs = pairWithSlots(events, slots, firstOpen);
+    const taken = sortBy(
+        pairs.filter(([event, slot]) => event && slot),
+        [([event]) => slotOf(event)],
+    );
+    const keepsOrder = taken.every(([, slot], index) => index === 0 || slot > taken[index - 1][1]);
+    return keepsOrder ? pairs : zip(events, slots);
+}
+
 /** A date's own audience, with those added and without those removed between `from` and `to`. */
 function followAudience(own, from, to) {
     const follow = (list) =>
@@ -68,7 +79,8 @@ export function revise(events, plan, scope) {
     const keepsSlots = !hasMoved && !edited.includes('repeat');
     const slots = keepsSlots ? events.map(slotOf) : datesOf(hasMoved ? plan.start.date : slotOf(first), plan.repeat);
 
-    return pairWithSlots(events, slots, hasMoved ? firstOpen : nearestInTheWeek).map(([before, slot]) => {
+    const pairs = hasMoved ? pairAfterMove(events, slots) : pairWithSlots(events, slots, nearestInTheWeek);
+    return pairs.map(([before, slot]) => {
         if (!slot) return { before, after: { ...before, status: 'cancelled', repeat: null, ruleDate: null } };
         if (!before) return { before, after: fieldsOf(movedTo(plan, slot)) };
 

@@ -223,3 +223,17 @@ test('a creator who may no longer create events adds no dates', async () => {
     await as(ada, 'changeRole', { userId: omar.id, role: 'volunteer' });
     await assert.rejects(event.edit({ repeat: repeating(2) }), /can create events/);
 });
+
+for (const [start, dates] of [
+    ['2027-04-27', ['04-27T18', '05-04T18', '05-11T18']],
+    ['2027-04-13', ['04-13T18', '04-20T18', '04-27T18']],
+]) {
+    test(`a series moved by a whole week, to ${start}, keeps its dates and their answers in order`, async () => {
+        const { event, calendar } = await arrange({ repeat: repeating(3) });
+        const ids = async () => (await event.dates()).map(({ id }) => id);
+        const before = await ids();
+        await event.edit({ scope: 'following', ...on(start) });
+        assert.deepEqual(await calendar(), dates);
+        assert.deepEqual(await ids(), before);
+    });
+}
