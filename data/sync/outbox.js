@@ -120,6 +120,12 @@ export const needsAttention = (entry) => entry.status === 'refused' || entry.sta
 export const useUnsentCount = () =>
     useOutbox(({ entries }) => entries.filter((entry) => entry.label && !needsAttention(entry)).length);
 
+/** How many changes signing out would lose, other tabs' included. */
+export async function countUnsentOnDevice() {
+    await resumeOutbox(useOutbox.getState().userId);
+    return useOutbox.getState().entries.filter((entry) => entry.label).length;
+}
+
 /** Calls `handler(entry)` at the moment that the server refuses an entry. */
 export const onRefusal = (handler) =>
     useOutbox.subscribe(({ entries }, before) => {

@@ -51,3 +51,14 @@ test('the theme outlasts a restart, and the profile is the way out of a communit
     await wen.confirm('Leave');
     await wen.sees(/^You are not in a community yet/);
 });
+
+test('signing out warns of what another tab has not sent', async ({ world, atDesk }) => {
+    const vera = await atDesk(world.vera, '/communities');
+    const other = await vera.openTab(world.href('profile'));
+    await other.field('Your name').fill('Vera Løkke');
+    await other.goOffline();
+    await other.press('Save name');
+    await other.sees('Name saved');
+    await vera.press('Sign out');
+    await vera.sees('Sign out with unsent changes?');
+});
