@@ -1,4 +1,5 @@
 import * as auth from 'firebase/auth';
+import { AppState } from 'react-native';
 import { invalid, Refusal } from '../functions/domain/refusal';
 import { personalStorage, sharedStorage } from '../utils/deviceStorage';
 import { connection } from './connection';
@@ -8,7 +9,7 @@ import { watchNetwork } from './network';
 import { stopPush } from './push';
 import { myId, useSession } from './session';
 import { switchFeedsTo } from './sync/feeds';
-import { resumeOutbox } from './sync/outbox';
+import { resumeOutbox, useOutbox } from './sync/outbox';
 
 const DEAD_LINK = 'This link has expired or was already used.';
 
@@ -42,6 +43,8 @@ export async function startSession() {
     const lastUser = await sharedStorage.get('user');
     if (lastUser) await adopt(lastUser);
     auth.onAuthStateChanged(connection.auth, (user) => adopt(user && { id: user.uid, email: user.email }));
+    // Another tab may have been closed with something unsent, which must go before whatever is done here.
+    AppState.addEventListener('change', (state) => state === 'active' && resumeOutbox(useOutbox.getState().userId));
 }
 
 /** Has Firebase mail a sign-in link that leads on to the screen at `next`. */

@@ -109,6 +109,21 @@ test('two tabs that were offline send each thing once and in order', async ({ wo
     for (const tab of tabs) await tab.seesNo(/could not be sent/);
 });
 
+test('what a closed tab left unsent goes out when another tab comes to the front', async ({ world, atDesk }) => {
+    const thread = threadIn(world, world.crew);
+    const vera = await atDesk(world.vera, thread.href);
+    await vera.sees('Say hello');
+    const closing = await vera.openTab();
+    await closing.page.route(/\/Write\/channel/, () => {});
+    await send(closing, MESSAGES[0]);
+    await closing.page.close();
+
+    // Under Playwright every tab counts as being in front all the time.
+    await vera.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await send(vera, MESSAGES[1]);
+    await expect.poll(thread.bodies).toEqual(MESSAGES.slice(0, 2));
+});
+
 test('a tick that lands before the listeners have answered stays on screen', async ({ world, onPhone }) => {
     const taskId = await addTask(world);
     // Its creator has no notice of it to mark as read, so the reload interrupts no write.
