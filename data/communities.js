@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { personalStorage } from '../utils/deviceStorage';
 import { ask } from './ask';
 import { myId, useSession } from './session';
@@ -10,12 +11,17 @@ export function useMyCommunities() {
         path: 'members',
         everywhere: true,
         essential: true,
-        where: [
-            ['userId', '==', myId()],
-            ['status', '==', 'active'],
-        ],
+        where: [['userId', '==', myId()]],
     });
-    const sources = memberships.data?.map(({ communityId }) => ({
+    // Someone who was removed from a community that they did not have open will never open it again.
+    useEffect(() => {
+        if (!memberships.confirmed) return;
+        for (const { communityId, status } of memberships.data ?? [])
+            if (status !== 'active') forgetCommunity(communityId);
+    }, [memberships]);
+
+    const active = memberships.data?.filter(({ status }) => status === 'active');
+    const sources = active?.map(({ communityId }) => ({
         path: `communities/${communityId}`,
         essential: true,
     }));
@@ -23,9 +29,7 @@ export function useMyCommunities() {
     if (!sources || communities.some(({ data, problem }) => data === undefined && !problem)) {
         return { ...memberships, data: undefined };
     }
-    const data = communities.flatMap((live, index) =>
-        live.data ? [{ ...live.data, role: memberships.data[index].role }] : [],
-    );
+    const data = communities.flatMap((live, index) => (live.data ? [{ ...live.data, role: active[index].role }] : []));
     return { ...memberships, data: data.sort((a, b) => a.name.localeCompare(b.name)) };
 }
 

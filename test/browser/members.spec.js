@@ -151,3 +151,16 @@ test('a shared code lets someone join a second community, switch and leave', asy
     await garden.as(garden.ada, 'setPermission', { permission: 'createTasks', minRole: 'volunteer' });
     await vera.seesNo('Harbour Food Bank');
 });
+
+test('someone removed from a community that they do not have open loses its saved copies', async ({
+    world,
+    onPhone,
+}) => {
+    const vera = await onPhone(world.vera, world.href('roster'));
+    await vera.hasSaved('Viktor');
+    await vera.page.goto('/communities');
+    await vera.sees('Harbour Food Bank');
+    await world.as(world.omar, 'removeMember', { userId: world.vera.id });
+    await vera.seesNo('Harbour Food Bank');
+    await expect.poll(() => vera.page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Viktor');
+});
