@@ -6,6 +6,7 @@ import writeXlsxFile from 'write-excel-file/node';
 import { guessColumns } from '../../functions/domain/spreadsheets/columns.js';
 import { groupFinder, unknownGroupNames } from '../../functions/domain/spreadsheets/groupNames.js';
 import { readPeople } from '../../functions/domain/spreadsheets/people.js';
+import { findTable } from '../../functions/domain/spreadsheets/table.js';
 import { readTables } from '../../functions/spreadsheets/readTables.js';
 
 const isKnownGroup = groupFinder([{ name: 'Drivers' }, { name: 'Food, Drink' }]);
@@ -145,4 +146,13 @@ test('a file that cannot be read is refused with its cause', async () => {
         [(await xlsx(CLEAN)).subarray(0, 500), /damaged/],
     ];
     for (const [file, cause] of causes) await assert.rejects(preview(file), cause);
+});
+
+test('in a list without headings, a volunteer with no address is not taken for them', () => {
+    const { headingRow, rows } = findTable([
+        ['Ann Lee', 'ann@example.org', 'Volunteer'],
+        ['Bob Ray', 'none', 'Volunteer'],
+        ['Cy Dunn', 'cy@example.org', 'Driver'],
+    ]);
+    assert.deepEqual([headingRow, rows.length], [null, 3]);
 });

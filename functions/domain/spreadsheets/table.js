@@ -35,7 +35,11 @@ function findHeadingRow(rows, emailIndex) {
     const second = rows.findIndex((row, index) => index > first && emailAt(row, emailIndex));
     const couldBe = (row) => row.cells[emailIndex] && !row.cells[emailIndex].includes('@');
     const knownWords = (row) => row.cells.filter(meaningOf).length;
-    const candidates = rows.slice(0, Math.max(first, second)).filter(couldBe);
+    // Below an address, a row whose only known word is such as "Volunteer" is a person who has none.
+    const isPerson = (row, index) => index > first && knownWords(row) < 2 && !meaningOf(row.cells[emailIndex]);
+    const candidates = rows
+        .slice(0, Math.max(first, second))
+        .filter((row, index) => couldBe(row) && !isPerson(row, index));
     return (
         maxBy(candidates.filter(knownWords).reverse(), knownWords) ?? candidates.find((row) => row === rows[first - 1])
     );
