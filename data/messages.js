@@ -6,6 +6,7 @@ import { useMembership } from './membership';
 import { enqueueWithPhotos, storageKeysOf } from './photos';
 import { inCommunity, myId } from './session';
 import { discardEntry, enqueue, needsAttention, useOutbox } from './sync/outbox';
+import { isUnpublished } from './sync/source';
 import { usePages } from './sync/usePages';
 import { SERVER_TIME } from './sync/values';
 
@@ -36,7 +37,7 @@ export function useConversations() {
         }));
     const byId = new Map();
     for (const row of [...silent, ...threads.data, ...unsent]) byId.set(row.id, { ...byId.get(row.id), ...row });
-    return { ...threads, data: orderBy([...byId.values()], ['lastAt'], ['desc']) };
+    return { ...threads, data: orderBy([...byId.values()], [isUnpublished, 'lastAt'], ['desc', 'desc']) };
 }
 
 export const sendMessage = (threadId, { body, photos }) =>

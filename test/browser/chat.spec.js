@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit';
+import { MINUTE } from '../../functions/domain/time.js';
 import { expect, test } from '../support/browser.js';
 import { between, history, openMenuOf, send, threadIn } from '../support/chat.js';
 import { addPhotos, expectLoaded, expectRemoved } from '../support/photos.js';
@@ -206,4 +207,20 @@ test('a thread opens at the first new message, and whatever is typed stays text'
     await send(vera, 'Got it');
     await expect(vera.text('Got it')).toBeInViewport();
     await expect(vera.page.getByRole('link')).toHaveAttribute('href', 'https://example.org/rota');
+});
+
+test('a chat with an unsent message leads the list, also on a phone whose clock is slow', async ({
+    world,
+    onPhone,
+}) => {
+    await threadIn(world, 'all').say(world.ada, 'Welcome, all');
+    const vera = await onPhone(world.vera, world.href('chat'));
+    await vera.hasSaved('Welcome, all');
+    await vera.page.clock.setSystemTime(Date.now() - 5 * MINUTE);
+    await vera.link(/^Saturday Crew/).click();
+    await vera.sees('Say hello');
+    await vera.goOffline();
+    await send(vera, 'Running late');
+    await vera.press('Back');
+    await expect.poll(() => vera.textsInOrder(/^(Everyone|Saturday Crew)$/)).toEqual(['Saturday Crew', 'Everyone']);
 });
