@@ -16,6 +16,7 @@ export function GroupEditor({ group, onClose }) {
         initial: { name, category, description },
         schema: groupSchema,
         draft: `group/${group?.id ?? 'new'}`,
+        isEdit: Boolean(group),
         async onSubmit(input, requestId) {
             const created = await (group ? editGroup(group.id, input) : createGroup({ ...input, requestId }));
             onClose();

@@ -16,6 +16,7 @@ function Editor({ post, parent }) {
         initial: { body: post.body, photos: post.photos, hasPoll: post.poll !== null },
         schema: editedPostSchema,
         draft: `post/${post.id}`,
+        isEdit: true,
         async onSubmit(content) {
             await editPost(post, content);
             exit.back(parent);

@@ -13,6 +13,7 @@ export function ChainEditor({ chain, onClose }) {
         initial: chain ? { name: chain.name, approverIds: approverIdsOf(chain) } : { name: '', approverIds: [] },
         schema: chainSchema,
         draft: `chain/${chain?.id ?? 'new'}`,
+        isEdit: Boolean(chain),
         async onSubmit(input, requestId) {
             await (chain ? editChain(chain.id, input) : createChain({ ...input, requestId }));
             onClose();

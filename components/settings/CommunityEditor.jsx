@@ -14,6 +14,7 @@ export function CommunityEditor({ onClose }) {
         initial: { name, description, privacy, timeZone },
         schema: communitySchema,
         draft: 'community',
+        isEdit: true,
         async onSubmit(input) {
             await editCommunity(input);
             onClose();

@@ -30,6 +30,7 @@ export function UnitEditor({ structure, unit, parent, onClose }) {
         initial: { name, parentId, headUserId },
         schema: unitSchema,
         draft: unit ? `unit/${unit.id}` : `unit/new/${parentId}`,
+        isEdit: Boolean(unit),
         async onSubmit(input, requestId) {
             await (unit ? editUnit(unit.id, input) : createUnit({ ...input, requestId }));
             onClose();

@@ -1,4 +1,5 @@
 import { useMembership } from '../../data/membership';
+import { useOnline } from '../../data/network';
 import { createTask, editTask, useTask } from '../../data/tasks';
 import { LIMITS } from '../../functions/domain/limits';
 import { permissionObjection } from '../../functions/domain/permissions';
@@ -20,7 +21,14 @@ import { BLANK_TASK, inputOf, valuesOf } from './taskValues';
 
 function TaskEditor({ label, action, parent, task, draft, onSubmit }) {
     const { groups, reachableGroups } = useMembership();
-    const form = useForm({ initial: valuesOf(task, groups), schema: taskSchema, toInput: inputOf, draft, onSubmit });
+    const form = useForm({
+        initial: valuesOf(task, groups),
+        schema: taskSchema,
+        toInput: inputOf,
+        draft,
+        isEdit: Boolean(task.id),
+        onSubmit,
+    });
     const offered = groups.all.filter((group) => group.id === task.groupId || reachableGroups.includes(group));
     const { groupId, everyone } = form.values;
     const readers = everyone
@@ -85,7 +93,8 @@ export function EditTaskScreen({ taskId }) {
     const { me } = useMembership();
     const live = useTask(taskId);
     const page = `tasks/${taskId}`;
-    if (!live.data) return <UnloadedScreen live={live} thing="task" parent="tasks" />;
+    const mayBeOutdated = useOnline() && !live.confirmed;
+    if (!live.data || mayBeOutdated) return <UnloadedScreen live={live} thing="task" parent="tasks" />;
     const objection = managingObjection(me, live.data);
     if (objection) return <RefusedScreen parent="tasks" label="Edit task" objection={objection} />;
 

@@ -4,21 +4,24 @@ import { newId } from '../../data/ids';
 import { check } from '../../functions/domain/fields';
 import { attempt } from './toast';
 
+const NO_CHANGES = {};
+
 const asTyped = (values) => values;
 
 /**
  * A form whose values, passed through `toInput`, are checked by the schema that the server uses. Errors show from the
  * first try on, each at its field, the server's too. `onSubmit(input, requestId)` gets the same request id for the
  * same input; it returns false to stay in the form. With a `draft` name the values are kept on the device till then.
+ * With `isEdit` only the fields that were touched are held, so that saving undoes nobody's change to the others.
  */
-export function useForm({ initial, schema, toInput = asTyped, draft: draftName, onSubmit }) {
-    const draft = useDraft(draftName, initial);
+export function useForm({ initial, schema, toInput = asTyped, draft: draftName, isEdit = false, onSubmit }) {
+    const draft = useDraft(draftName, isEdit ? NO_CHANGES : initial);
     const [tried, setTried] = useState(false);
     const [refused, setRefused] = useState(null);
     const request = useRef(null);
     const sending = useRef(null);
 
-    const values = draft.value;
+    const values = { ...initial, ...draft.value };
     const errors = { ...(tried && check(schema, toInput(values)).errors), ...refused };
 
     function set(changes) {

@@ -3,7 +3,7 @@ import { instantOf, wallClockOf } from '../../functions/domain/wallClock.js';
 import { sendDueTaskReminders } from '../../functions/tasks/reminders.js';
 import { expect, test } from '../support/browser.js';
 import { listenForPush } from '../support/push.js';
-import { addTask } from '../support/tasks.js';
+import { addTask, taskInput } from '../support/tasks.js';
 
 const subTask = (visitor, title) => visitor.role('checkbox', new RegExp(`^${title}`));
 const card = (visitor, title = 'Load the trailer') => visitor.link(new RegExp(`^${title}`));
@@ -220,4 +220,19 @@ test('a former member’s work stays marked through an edit, until the task is d
     await ada.sees('Delete this task?');
     await ada.confirm('Delete task');
     await ada.sees('Nothing to do');
+});
+
+test('a draft that was left behind is kept, and does not undo a later edit', async ({ world, onPhone }) => {
+    const taskId = await addTask(world);
+    const left = await onPhone(world.omar, world.href(`tasks/${taskId}/edit`));
+    await left.hasSaved('Gloves');
+    await left.field('Title').fill('Load the van');
+    await left.page.close();
+    const subTasks = [...taskInput(world).subTasks, { id: 'rope', title: 'Rope' }];
+    await world.as(world.ada, 'editTask', { ...taskInput(world, { subTasks }), taskId });
+
+    const omar = await left.openTab(world.href(`tasks/${taskId}/edit`));
+    await expect(omar.field('Title')).toHaveValue('Load the van');
+    await omar.press('Save');
+    await expect(omar.role('checkbox')).toHaveText([/Gloves/, /Pickers/, /Bags/, /Rope/]);
 });

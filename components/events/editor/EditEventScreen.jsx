@@ -24,13 +24,12 @@ function EditEventForm({ events, scope }) {
     const { directory } = useMembership();
     const confirm = useConfirm();
     const now = useNow();
-    // A draft belongs to the revision that it began from, so that it cannot undo a later one.
-    const [draft] = useState(`event/${event.id}/${event.revision}/${scope}`);
     const [isCorrection, setIsCorrection] = useState(false);
     const form = useForm({
         initial: valuesOf(planOf(event, events.length)),
         schema: planSchema,
-        draft,
+        draft: `event/${event.id}/${scope}`,
+        isEdit: true,
         async onSubmit(plan) {
             const revisions = revise(events, plan, scope).map((revision) => ({ ...revision, isCorrection }));
             const consequence = describeConsequences(revisions, directory, now);

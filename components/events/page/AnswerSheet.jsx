@@ -31,6 +31,7 @@ export function AnswerSheet({ event, standing, note, now, onClose }) {
         initial: { guests: standing.guestsAsked, note: null, forAll: false },
         schema,
         draft: `answer/${event.id}`,
+        isEdit: true,
         async onSubmit(values) {
             if (values.note !== null) await leaveNote(event, values.note);
             await Promise.all(
