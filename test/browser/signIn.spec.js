@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser.js';
 import { mailedLink } from '../support/mail.js';
+import { addTask } from '../support/tasks.js';
 import { uniqueEmail } from '../support/world.js';
 
 async function askForLink(visitor, email) {
@@ -113,4 +114,26 @@ test('offline, signing in is switched off with a notice', async ({ onPhone }) =>
     await expect(visitor.button(/^Send me a link/)).toBeDisabled();
     await visitor.goOnline();
     await expect(visitor.button('Send me a link')).toBeEnabled();
+});
+
+test('an app that stays open shows the next person nothing that the last one had read', async ({ world, atDesk }) => {
+    const task = world.href(`tasks/${await addTask(world)}`);
+    const link = await askForLink(await atDesk(null, task), world.wen.email);
+    const device = await atDesk(world.vera, task);
+    await device.sees('Gloves');
+    await (await device.openTab('/communities')).press('Sign out');
+    await device.press('Paste link');
+    const shown = await device.page.evaluateHandle(() => {
+        const texts = [];
+        const note = () => texts.push(document.body.textContent);
+        new MutationObserver(note).observe(document.body, { subtree: true, childList: true });
+        return texts;
+    });
+
+    await device.field('Sign-in link').fill(link);
+    await device.press('Continue');
+    await device.field('E-mail address').fill(world.wen.email);
+    await device.press('Finish signing in');
+    await device.sees('This task isn’t available');
+    expect((await shown.jsonValue()).filter((text) => text.includes('Gloves'))).toEqual([]);
 });
