@@ -9,7 +9,7 @@ import { watchNetwork } from './network';
 import { stopPush } from './push';
 import { myId, useSession } from './session';
 import { switchFeedsTo } from './sync/feeds';
-import { resumeOutbox, useOutbox } from './sync/outbox';
+import { rereadOutbox, resumeOutbox } from './sync/outbox';
 
 const DEAD_LINK = 'This link has expired or was already used.';
 
@@ -44,7 +44,7 @@ export async function startSession() {
     if (lastUser) await adopt(lastUser);
     auth.onAuthStateChanged(connection.auth, (user) => adopt(user && { id: user.uid, email: user.email }));
     // Another tab may have been closed with something unsent, which must go before whatever is done here.
-    AppState.addEventListener('change', (state) => state === 'active' && resumeOutbox(useOutbox.getState().userId));
+    AppState.addEventListener('change', (state) => state === 'active' && rereadOutbox());
 }
 
 /** Has Firebase mail a sign-in link that leads on to the screen at `next`. */

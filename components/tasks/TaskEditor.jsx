@@ -1,5 +1,5 @@
 import { useMembership } from '../../data/membership';
-import { useOnline } from '../../data/network';
+import { useIsLatest } from '../../data/sync/useLive';
 import { createTask, editTask, useTask } from '../../data/tasks';
 import { LIMITS } from '../../functions/domain/limits';
 import { permissionObjection } from '../../functions/domain/permissions';
@@ -93,8 +93,7 @@ export function EditTaskScreen({ taskId }) {
     const { me } = useMembership();
     const live = useTask(taskId);
     const page = `tasks/${taskId}`;
-    const mayBeOutdated = useOnline() && !live.confirmed;
-    if (!live.data || mayBeOutdated) return <UnloadedScreen live={live} thing="task" parent="tasks" />;
+    if (!useIsLatest(live)) return <UnloadedScreen live={live} thing="task" parent="tasks" />;
     const objection = managingObjection(me, live.data);
     if (objection) return <RefusedScreen parent="tasks" label="Edit task" objection={objection} />;
 

@@ -113,7 +113,9 @@ export function resumeOutbox(userId) {
     );
 }
 
-useNetwork.subscribe(({ online }) => online && resumeOutbox(useOutbox.getState().userId));
+export const rereadOutbox = () => resumeOutbox(useOutbox.getState().userId);
+
+useNetwork.subscribe(({ online }) => online && rereadOutbox());
 
 export const needsAttention = (entry) => entry.status === 'refused' || entry.status === 'stale';
 
@@ -122,7 +124,7 @@ export const useUnsentCount = () =>
 
 /** How many changes signing out would lose, other tabs' included. */
 export async function countUnsentOnDevice() {
-    await resumeOutbox(useOutbox.getState().userId);
+    await rereadOutbox();
     return useOutbox.getState().entries.filter((entry) => entry.label).length;
 }
 

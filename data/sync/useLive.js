@@ -1,5 +1,6 @@
 import { useState, useSyncExternalStore } from 'react';
 import { shallow } from 'zustand/shallow';
+import { useOnline } from '../network';
 import { feedFor, WAITING } from './feeds';
 import { useOutbox } from './outbox';
 import { concerns, layOver } from './overlay';
@@ -55,3 +56,9 @@ export function useLiveEach(sources) {
  * show and null for a missing document; `confirmed` says that the server has answered. A falsy source reads nothing.
  */
 export const useLive = (source) => useLiveEach([source])[0];
+
+/** Whether `live` has data that is fit to edit. A saved copy will do only offline. */
+export function useIsLatest({ data, confirmed }) {
+    const online = useOnline();
+    return Boolean(data) && (confirmed || !online);
+}

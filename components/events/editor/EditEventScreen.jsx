@@ -3,7 +3,7 @@ import { useConfirm } from '../../../context/DialogContext';
 import { useNow } from '../../../context/useNow';
 import { editEvent, useSeries } from '../../../data/events';
 import { useMembership } from '../../../data/membership';
-import { useOnline } from '../../../data/network';
+import { useIsLatest } from '../../../data/sync/useLive';
 import { planOf, planSchema } from '../../../functions/domain/eventPlan';
 import { isRelocated, managingObjection, revise } from '../../../functions/domain/eventRevision';
 import { fromDateOn } from '../../../functions/domain/events';
@@ -70,10 +70,8 @@ function EditEventForm({ events, scope }) {
 
 function EditFollowing({ event }) {
     const series = useSeries(event);
-    const online = useOnline();
     // The form counts the dates once, so it waits for all of them.
-    if (!series.data || (online && !series.confirmed))
-        return <UnloadedScreen live={series} thing="event" parent="events" />;
+    if (!useIsLatest(series)) return <UnloadedScreen live={series} thing="event" parent="events" />;
     return <EditEventForm events={fromDateOn(event, series.data)} scope="following" />;
 }
 
