@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import writeXlsxFile from 'write-excel-file/node';
+import { groupNamesIn } from '../../functions/domain/spreadsheets/cells.js';
 import { guessColumns } from '../../functions/domain/spreadsheets/columns.js';
 import { groupFinder, unknownGroupNames } from '../../functions/domain/spreadsheets/groupNames.js';
 import { readPeople } from '../../functions/domain/spreadsheets/people.js';
@@ -155,4 +156,10 @@ test('in a list without headings, a volunteer with no address is not taken for t
         ['Cy Dunn', 'cy@example.org', 'Driver'],
     ]);
     assert.deepEqual([headingRow, rows.length], [null, 3]);
+});
+
+test('the name of a known group stays whole among others, whatever marks it holds', () => {
+    const isKnown = groupFinder([{ name: 'Food' }, { name: 'Food, Drink' }, { name: 'North | Sat' }]);
+    assert.deepEqual(groupNamesIn('Gate, Food, Drink, Food', isKnown), ['Gate', 'Food, Drink', 'Food']);
+    assert.deepEqual(groupNamesIn('North | Sat; Gate', isKnown), ['North | Sat', 'Gate']);
 });

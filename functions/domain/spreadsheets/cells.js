@@ -1,6 +1,7 @@
 import { readAddresses } from '../invites.js';
 
 const LONGEST_ADDRESS_CELL = 600;
+const MARKS_IN_A_NAME = 5;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 // Exports, ours included, put an apostrophe before text that looks like a formula.
 const FORMULA_GUARD = /^'(?=[=+\-@])/;
@@ -29,9 +30,19 @@ export function addresseesIn(cell) {
     return unread.length > 0 || hasStrayWords ? [] : people;
 }
 
-/** The group names of a cell. Commas part them only where nothing else does, and never within a known name. */
+const asGroupName = (pieces) => oneLine(pieces.join('')).replace(/^"(.*)"$/, '$1');
+
+/** The group names of a cell. Commas part them only where nothing else does, and nothing parts a known name. */
 export function groupNamesIn(cell, isKnown) {
-    const separator = /[;|\n]/.test(cell) ? /[;|\n]/ : ',';
-    const names = isKnown(cell) ? [cell] : cell.split(separator).map((name) => oneLine(name).replace(/^"(.*)"$/, '$1'));
+    if (isKnown(cell)) return [cell];
+    // Words and the marks between them, in turn.
+    const pieces = cell.split(/[;|\n]/.test(cell) ? /([;|\n])/ : /(,)/);
+    const names = [];
+    for (let start = 0; start < pieces.length;) {
+        let end = Math.min(pieces.length, start + 2 * MARKS_IN_A_NAME + 1);
+        while (end > start + 1 && !isKnown(asGroupName(pieces.slice(start, end)))) end -= 2;
+        names.push(asGroupName(pieces.slice(start, end)));
+        start = end + 1;
+    }
     return names.filter((name) => isKnown(name) || (hasWords(name) && !GOOGLE_LABEL.test(name)));
 }
