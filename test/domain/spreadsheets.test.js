@@ -163,3 +163,8 @@ test('the name of a known group stays whole among others, whatever marks it hold
     assert.deepEqual(groupNamesIn('Gate, Food, Drink, Food', isKnown), ['Gate', 'Food, Drink', 'Food']);
     assert.deepEqual(groupNamesIn('North | Sat; Gate', isKnown), ['North | Sat', 'Gate']);
 });
+
+test('headings that are repeated for each team lose nobody above them', async () => {
+    const [headings, first, ...rest] = CLEAN;
+    assert.deepEqual(await peopleIn(csv([['Leads'], headings, first, [], ['Helpers'], headings, ...rest])), PEOPLE);
+});

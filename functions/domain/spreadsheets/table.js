@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy, uniqBy } from 'es-toolkit/array';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
 import { formatCount } from '../words.js';
@@ -37,9 +37,9 @@ function findHeadingRow(rows, emailIndex) {
     const knownWords = (row) => row.cells.filter(meaningOf).length;
     // Below an address, a row whose only known word is such as "Volunteer" is a person who has none.
     const isPerson = (row, index) => index > first && knownWords(row) < 2 && !meaningOf(row.cells[emailIndex]);
-    const candidates = rows
-        .slice(0, Math.max(first, second))
-        .filter((row, index) => couldBe(row) && !isPerson(row, index));
+    const above = rows.slice(0, Math.max(first, second)).filter((row, index) => couldBe(row) && !isPerson(row, index));
+    // A list in sections repeats its headings, and begins at the first of them.
+    const candidates = uniqBy(above, (row) => row.cells.join('\t'));
     return (
         maxBy(candidates.filter(knownWords).reverse(), knownWords) ?? candidates.find((row) => row === rows[first - 1])
     );
