@@ -168,3 +168,12 @@ test('headings that are repeated for each team lose nobody above them', async ()
     const [headings, first, ...rest] = CLEAN;
     assert.deepEqual(await peopleIn(csv([['Leads'], headings, first, [], ['Helpers'], headings, ...rest])), PEOPLE);
 });
+
+test('a contact’s name and address are taken only where the volunteer has no column of their own', async () => {
+    const rows = '\nPat,pat@example.org,Ann,ann@example.org\nSam,,Bo,bo@example.org';
+    for (const own of ['Name,Email', 'Volunteer,Volunteer e-mail'])
+        assert.deepEqual(await peopleIn(`${own},Contact name,Contact email${rows}`), [['Pat', 'pat@example.org', '']]);
+    assert.deepEqual(await peopleIn('Town,Kin,Contact name,Contact email\nLeeds,ann@example.org,Pat,pat@example.org'), [
+        ['Pat', 'pat@example.org', ''],
+    ]);
+});

@@ -1,5 +1,5 @@
 import { addresseesIn, groupNamesIn } from './cells.js';
-import { meaningOf } from './headings.js';
+import { meaningsOf } from './headings.js';
 import { richestInAddresses } from './table.js';
 
 const SAMPLE_CELLS = 50;
@@ -22,7 +22,7 @@ const NAME_HEADINGS = [
  * say nothing, the cells do.
  */
 export function guessColumns({ columns, rows }, isKnownGroup) {
-    const meanings = columns.map(({ heading }) => meaningOf(heading));
+    const meanings = meaningsOf(columns.map(({ heading }) => heading));
     const indexes = [...columns.keys()];
     const headed = (meaning) => indexes.filter((index) => meanings[index] === meaning);
     const mostly = (test) => (index) => {

@@ -21,3 +21,18 @@ export function meaningOf(heading) {
     const spellings = [letters, letters.replace(/s$/, ''), letters.replace(/es$/, '')];
     return Object.keys(MEANINGS).find((meaning) => spellings.some((word) => MEANINGS[meaning].test(word)));
 }
+
+const isOfContact = (heading) => fold(heading).startsWith('contact');
+
+/** 'name' or 'email', for a heading that speaks of either. */
+function topicOf(heading) {
+    if (/name|person/i.test(meaningOf(heading))) return 'name';
+    return /mail/i.test(meaningOf(heading) ?? heading) ? 'email' : null;
+}
+
+/** The meanings of a table's headings. Beside "E-mail", "Contact e-mail" is someone else's, such as a next of kin's. */
+export function meaningsOf(headings) {
+    const ownTopics = headings.filter((heading) => !isOfContact(heading)).map(topicOf);
+    const isSomeoneElses = (heading) => isOfContact(heading) && ownTopics.includes(topicOf(heading));
+    return headings.map((heading) => (isSomeoneElses(heading) ? undefined : meaningOf(heading)));
+}
