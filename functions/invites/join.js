@@ -21,12 +21,12 @@ export const joinCommunity = accountAction({ input: joinSchema }, async ({ user,
         if (member?.status === 'active') return;
         if (!community || (inviteId && !invite)) throw notFound('invite');
 
+        const isUsable = invite && !inviteObjection(invite, user.email, now);
         const objection = inviteId
             ? inviteObjection(invite, user.email, now)
             : communityCodeObjection(community, member);
-        if (objection) throw invalid('code', objection);
+        if (objection && !isUsable) throw invalid('code', objection);
 
-        const isUsable = invite && !inviteObjection(invite, user.email, now);
         const groupIds = await existingGroupIds(communityId, isUsable ? invite.groupIds : [], transaction);
         await admit(transaction, { communityId, user, groupIds, now });
         if (invite) transaction.update(ref, { acceptedAt: asDate(now) });

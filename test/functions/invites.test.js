@@ -74,6 +74,14 @@ test('a removed organizer returns only by a new invite, as a volunteer; someone 
     assert.deepEqual(await join(wen, communityCode), { communityId: id });
 });
 
+test('someone who was removed and has a new invite may also use the community code', async () => {
+    const { as, ada, wen, invite, join, communityCode, id } = await arrange({ privacy: 'codeJoin' });
+    await as(ada, 'removeMember', { userId: wen.id });
+    await invite({ email: wen.email });
+    await assert.rejects(join(wen, communityCode, Date.now() + 15 * DAY), /new invite/);
+    assert.deepEqual(await join(wen, communityCode), { communityId: id });
+});
+
 test('after ten wrong codes even the right one is refused for an hour', async () => {
     const { pat, join, communityCode, id } = await arrange({ privacy: 'codeJoin' });
     for (let tries = 0; tries < 10; tries += 1) await assert.rejects(join(pat, 'AAAAAAAA'), /don’t know/);
