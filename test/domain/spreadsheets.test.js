@@ -177,3 +177,8 @@ test('a contact’s name and address are taken only where the volunteer has no c
         ['Pat', 'pat@example.org', ''],
     ]);
 });
+
+test('a form’s yes or no is not taken for a first name', async () => {
+    const answers = PEOPLE.map(([name, ...rest]) => ['Yes', name, ...rest]);
+    assert.deepEqual(await peopleIn(csv([['Over 18?', 'What is your name?', 'Email', 'Team'], ...answers])), PEOPLE);
+});

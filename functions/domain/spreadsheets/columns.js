@@ -25,13 +25,14 @@ export function guessColumns({ columns, rows }, isKnownGroup) {
     const meanings = meaningsOf(columns.map(({ heading }) => heading));
     const indexes = [...columns.keys()];
     const headed = (meaning) => indexes.filter((index) => meanings[index] === meaning);
-    const mostly = (test) => (index) => {
-        const cells = rows
+    const samples = indexes.map((index) =>
+        rows
             .map((row) => row.cells[index])
             .filter(Boolean)
-            .slice(0, SAMPLE_CELLS);
-        return cells.filter(test).length >= cells.length / 2;
-    };
+            .slice(0, SAMPLE_CELLS),
+    );
+    const mostly = (test) => (index) => samples[index].filter(test).length >= samples[index].length / 2;
+    const varies = (index) => new Set(samples[index]).size > samples[index].length / 2;
 
     const email = richestInAddresses(rows, headed('email')) ?? richestInAddresses(rows, indexes) ?? 0;
     const unexplained = headed(undefined).filter((index) => index !== email);
@@ -42,8 +43,9 @@ export function guessColumns({ columns, rows }, isKnownGroup) {
         if (mostly((cell) => addresseesIn(cell)[0]?.name)(email)) return [];
         const holdsNames = mostly((cell) => NAME.test(cell));
         const holdsWholeNames = mostly((cell) => cell.includes(' '));
-        const [first, next] = unexplained.filter((index) => index !== groups && holdsNames(index));
-        return next === first + 1 && !holdsWholeNames(first) ? [first, next] : [first];
+        const likeNames = unexplained.filter((index) => index !== groups && holdsNames(index));
+        const first = likeNames.find(varies) ?? likeNames[0];
+        return likeNames.includes(first + 1) && !holdsWholeNames(first) ? [first, first + 1] : [first];
     }
 
     const byHeading = NAME_HEADINGS.find((parts) => parts.every((part) => meanings.includes(part)));
