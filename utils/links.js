@@ -5,11 +5,13 @@ function queryOf(link) {
     return new URLSearchParams(link.split('#')[0].split('?').slice(1).join('?'));
 }
 
-/** The in-app address that finishes a mailed sign-in link, or null for any other text. Links may be wrapped in links. */
+/**
+ * The in-app address that finishes a mailed sign-in link, or null for any other text. Firebase and mail scanners wrap
+ * the link in links of their own.
+ */
 export function finishHrefFor(link) {
     const query = queryOf(link.trim());
-    if (query.has('link')) return finishHrefFor(query.get('link'));
-    if (!query.has('oobCode')) return null;
+    if (!query.has('oobCode')) return [...query.values()].map(finishHrefFor).find(Boolean) ?? null;
     const next = safeNext(query.get('next') ?? queryOf(query.get('continueUrl') ?? '').get('next'));
     return `/finish-sign-in?${new URLSearchParams({ oobCode: query.get('oobCode'), next })}`;
 }

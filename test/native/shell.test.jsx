@@ -31,6 +31,8 @@ test('a mailed link that opens the closed app leads to the finishing screen', ()
     const action = `https://demo.firebaseapp.com/__/auth/action?mode=signIn&oobCode=abc&continueUrl=${continueUrl}`;
     const path = `https://demo.firebaseapp.com/__/auth/links?link=${encodeURIComponent(action)}`;
     expect(redirectSystemPath({ path })).toBe('/finish-sign-in?oobCode=abc&next=%2Fjoin%2FACDE3467');
+    const scanned = `https://eur01.safelinks.protection.outlook.com/?url=${encodeURIComponent(path)}&reserved=0`;
+    expect(redirectSystemPath({ path: scanned })).toBe(redirectSystemPath({ path }));
     expect(redirectSystemPath({ path: 'goodturn://c/abc/events' })).toBe('goodturn://c/abc/events');
     expect(redirectSystemPath({ path: '/?oobCode=abc&next=//elsewhere.example' })).toBe(
         '/finish-sign-in?oobCode=abc&next=%2F',
