@@ -19,7 +19,8 @@ module.exports = {
     icon: 'assets/images/icon.png',
     userInterfaceStyle: 'automatic',
     experiments: { reactCompiler: true },
-    extra: { settings, appId: APP_ID },
+    // Sign-in mails name this app, and Firebase wants it registered, which the fallback id is not.
+    extra: { settings, appId: process.env.GOODTURN_APP_ID },
     ios: {
         bundleIdentifier: APP_ID,
         supportsTablet: true,

@@ -39,6 +39,13 @@ test('a build names the settings that it lacks', async () => {
     await assert.rejects(building, { stderr: 'Goodturn is not configured: set GOODTURN_API_KEY, GOODTURN_WEB_URL.' });
 });
 
+test('sign-in mails name a phone app only where the deployment has one', async () => {
+    const appIdWith = async (settings) =>
+        (await execa('node', ['--print', "require('./app.config.js').extra.appId ?? ''"], { env: settings })).stdout;
+    assert.equal(await appIdWith(env), env.GOODTURN_APP_ID);
+    assert.equal(await appIdWith({ ...env, GOODTURN_APP_ID: undefined }), '');
+});
+
 test('the web export is configured, free of dev/ and within its first download', async (context) => {
     await execa('node', ['scripts/build.mjs'], { env });
     assertFreeOfDev(filesIn('dist', /\.(js|html)$/));
