@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { CHAIN_LIMITS } from '../functions/domain/approvalChains';
 import { AN_ADMIN } from '../functions/domain/approvals';
 import { ask } from './ask';
@@ -33,16 +32,7 @@ export function useWaitingRequests() {
 
 export const useApprovalsBadge = () => useWaitingRequests().data?.length ?? 0;
 
-export function useRequest(approvalId) {
-    const live = useLive(approvalId && { path: inCommunity('approvalRequests', approvalId) });
-    const { retry } = live;
-    const waitsForMe = useWaitingRequests().data?.some(({ id }) => id === approvalId);
-    // A request that was closed to me opens once a step is reassigned to me.
-    useEffect(() => {
-        if (waitsForMe) retry();
-    }, [waitsForMe, retry]);
-    return live;
-}
+export const useRequest = (approvalId) => useLive(approvalId && { path: inCommunity('approvalRequests', approvalId) });
 
 export const submitApproval = (input) => ask('submitApproval', input);
 

@@ -19,6 +19,13 @@ const findListed = (path) =>
         .flatMap(({ source, state }) => (source.path === parentOf(path) && state.confirmed && state.data) || [])
         .find(({ id }) => id === idOf(path));
 
+/** A denied listener is over, so only a list can tell that its document has been shared with me since. */
+function reopenListed() {
+    for (const feed of feeds.values()) {
+        if (feed.state.problem === 'denied' && isDocument(feed.source) && findListed(feed.source.path)) feed.retry();
+    }
+}
+
 /** The shared, live state of one source: what the device has of it first, then whatever the server says. */
 class Feed {
     #watchers = new Set();
@@ -91,6 +98,7 @@ class Feed {
             return;
         }
         this.#publish({ data, isFull, problem: null, confirmed: true });
+        if (!fromCache && !isDocument(this.source)) reopenListed();
         if (!hasPendingWrites && this.source.keep !== false) copies?.save(this.copyKey, data, this.source);
     }
 

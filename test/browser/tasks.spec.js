@@ -236,3 +236,11 @@ test('a draft that was left behind is kept, and does not undo a later edit', asy
     await omar.press('Save');
     await expect(omar.role('checkbox')).toHaveText([/Gloves/, /Pickers/, /Bags/, /Rope/]);
 });
+
+test('a task that was closed to me opens once it is assigned to me', async ({ world, atDesk }) => {
+    const taskId = await addTask(world);
+    const wen = await atDesk(world.wen, world.href(`tasks/${taskId}`));
+    await wen.sees('This task isn’t available');
+    await world.as(world.omar, 'editTask', { ...taskInput(world, { assigneeIds: [world.wen.id] }), taskId });
+    await wen.sees('Gloves');
+});
