@@ -1,5 +1,6 @@
 import { getAuth } from 'firebase-admin/auth';
 import { accountAction } from '../core/action.js';
+import { deleteTree } from '../core/deleteTree.js';
 import { db, read, readAll, userRef } from '../core/store.js';
 import { handOverObjection } from '../domain/account.js';
 import { refuseIf } from '../domain/refusal.js';
@@ -22,7 +23,7 @@ async function eraseIdentity(leaver) {
     const profile = await read(userRef(userId));
     if (profile) await noteFiles(leaver, [profile]);
     await wrongCodesRef(userId).delete();
-    await db.recursiveDelete(userRef(userId));
+    await deleteTree(userRef(userId));
     try {
         await getAuth().deleteUser(userId);
     } catch (error) {

@@ -1,3 +1,4 @@
+import { deleteTree } from '../core/deleteTree.js';
 import { collectionOf, communityRef, db, readAll, readEach } from '../core/store.js';
 import { FORMER_MEMBER } from '../domain/directory.js';
 import { isAdmin } from '../domain/permissions.js';
@@ -61,5 +62,5 @@ export async function eraseCommunity(leaver) {
     const last = members.doc(userId);
     const parts = [...(await communityRef(communityId).listCollections()), ...(await members.listDocuments())];
     const others = parts.filter(({ path }) => path !== members.path && path !== last.path);
-    for (const part of [...others, last]) await db.recursiveDelete(part);
+    for (const part of [...others, last]) await deleteTree(part);
 }

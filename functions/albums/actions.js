@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { memberAction } from '../core/action.js';
+import { deleteTree } from '../core/deleteTree.js';
 import { db, read, readAll, readExisting } from '../core/store.js';
 import { albumSchema, audienceOfAlbum, mayDeletePhoto } from '../domain/albums.js';
 import { readersOf } from '../domain/audience.js';
@@ -71,7 +72,7 @@ export const deleteAlbum = memberAction({ input: v.object({ albumId: id }) }, as
     if (!photos.every((photo) => mayDeletePhoto(call.member, photo))) {
         throw notAllowed('Other people have added photos, so only an organizer can delete this album.');
     }
-    await db.recursiveDelete(ref);
+    await deleteTree(ref);
     return { storageKeys: photos.map((photo) => photo.storageKey) };
 });
 

@@ -1,4 +1,5 @@
-import { db, read } from '../core/store.js';
+import { deleteTree } from '../core/deleteTree.js';
+import { read } from '../core/store.js';
 import { removeReach } from '../reach/receipts.js';
 import { postRef } from './refs.js';
 
@@ -7,6 +8,6 @@ export async function removePost(communityId, postId) {
     const ref = postRef(communityId, postId);
     const post = await read(ref);
     await removeReach(communityId, 'post', postId);
-    await db.recursiveDelete(ref);
+    await deleteTree(ref);
     return post?.photos?.map((photo) => photo.storageKey) ?? [];
 }

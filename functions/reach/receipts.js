@@ -1,4 +1,5 @@
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { deleteTree } from '../core/deleteTree.js';
 import { collectionOf, db } from '../core/store.js';
 import { bitOf, reachIdOf } from '../domain/reach.js';
 import { asDate } from '../domain/time.js';
@@ -21,5 +22,4 @@ export async function writeReceipt(communityId, subject, member, now) {
     }
 }
 
-export const removeReach = (communityId, itemType, itemId) =>
-    db.recursiveDelete(reachRef(communityId, { itemType, itemId }));
+export const removeReach = (communityId, itemType, itemId) => deleteTree(reachRef(communityId, { itemType, itemId }));

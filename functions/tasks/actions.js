@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 import * as v from 'valibot';
 import { memberAction } from '../core/action.js';
+import { deleteTree } from '../core/deleteTree.js';
 import { db, read, readExisting } from '../core/store.js';
 import { id } from '../domain/fields.js';
 import { nudgeObjection } from '../domain/nudges.js';
@@ -77,7 +78,7 @@ export const editTask = memberAction({ input: v.intersect([withTaskId, taskSchem
 export const deleteTask = memberAction({ input: withTaskId }, async (call) => {
     const task = await readManaged(call);
     await removeReach(call.community.id, 'task', task.id);
-    await db.recursiveDelete(taskRef(call.community.id, task.id));
+    await deleteTree(taskRef(call.community.id, task.id));
 });
 
 export const remindAssignees = memberAction({ input: withTaskId }, (call) =>

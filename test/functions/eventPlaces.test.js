@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { chunk } from 'es-toolkit';
 import { createPeople, enrol } from '../../dev/sample/cast.mjs';
 import { writeAnswers } from '../../dev/sample/events.mjs';
-import { communityRef, db } from '../../functions/core/store.js';
+import { deleteTree } from '../../functions/core/deleteTree.js';
+import { communityRef } from '../../functions/core/store.js';
 import { NOBODY } from '../../functions/domain/audience.js';
 import { countSeats, seatsOf } from '../../functions/domain/seats.js';
 import { settleAnswer } from '../../functions/events/settle.js';
@@ -106,7 +107,7 @@ test('a rush of answers, delivered all at once and twice, is seated exactly and 
         crowd.map(({ name }, turn) => `${name} ${turn < 50 ? 'going' : 'waiting'}`),
     );
     // The emulator would go through this crowd for every later test's queries.
-    await db.recursiveDelete(communityRef(communityId));
+    await deleteTree(communityRef(communityId));
 });
 
 test('the answer that was stored first has the place, whichever was stamped first', async () => {

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { commentBy, postBy, voteBy } from '../../dev/sample/posts.mjs';
+import { db } from '../../functions/core/store.js';
 import { countVote } from '../../functions/polls/countVote.js';
 import { followPost } from '../../functions/posts/followPost.js';
 import { createWorld } from '../support/world.js';
@@ -75,4 +77,21 @@ test('only organizers pin and unpin', async () => {
     assert.deepEqual(await read('posts/news'), { ...post, pinnedAt: 1000 });
     await as(omar, 'pinPost', { postId, pinned: false });
     assert.deepEqual(await read('posts/news'), post);
+});
+
+test('a post is deleted whole, even if one of its votes is locked at first', async () => {
+    const world = await createWorld();
+    await world.write('posts/news', postBy(world.omar, { body: 'Which day?' }));
+    const votes = Array.from({ length: 50 }, (_, index) => `posts/news/votes/voter${100 + index}`);
+    await Promise.all(votes.map((vote) => world.write(vote, { optionIds: [] })));
+
+    let deleting;
+    await db.runTransaction(async (transaction) => {
+        await transaction.get(db.doc(world.path(votes[0])));
+        deleting ??= world.as(world.omar, 'deletePost', { postId });
+        // For longer than a write waits for a lock.
+        await setTimeout(3500);
+    });
+    await deleting;
+    assert.deepEqual(await world.readAll('posts/news/votes'), []);
 });
