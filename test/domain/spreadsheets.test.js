@@ -141,6 +141,7 @@ test('a file that cannot be read is refused with its cause', async () => {
         ['Name,Phone\nPat,0171', /no e-mail addresses/],
         ['Name,E-mail\nPat,pat@example.org\n"Sam,sam@example.org', /Row 3 has a stray quotation mark/],
         ['a@example.org, b@example.org, c@example.org', /side by side in row 1/],
+        ['a@example.org, b@example.org\nc@example.org, d@example.org', /side by side in row 1/],
         ['%PDF-1.7 pat@example.org', /not a spreadsheet/],
         [Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'), /not a spreadsheet/],
         [Buffer.from('d0cf11e0a1b11ae1', 'hex'), /old \.xls file/],
@@ -181,4 +182,12 @@ test('a contact’s name and address are taken only where the volunteer has no c
 test('a form’s yes or no is not taken for a first name', async () => {
     const answers = PEOPLE.map(([name, ...rest]) => ['Yes', name, ...rest]);
     assert.deepEqual(await peopleIn(csv([['Over 18?', 'What is your name?', 'Email', 'Team'], ...answers])), PEOPLE);
+});
+
+test('nor is a first row whose address is mistyped', () => {
+    const { headingRow, rows } = findTable([
+        ['Ann Lee', 'ann.example.org', 'Volunteer'],
+        ['Cy Dunn', 'cy@example.org', 'Driver'],
+    ]);
+    assert.deepEqual([headingRow, rows.length], [null, 2]);
 });

@@ -7,6 +7,7 @@ import { meaningOf } from './headings.js';
 
 const SAMPLE_ROWS = 200;
 const MAX_COLUMNS = 300;
+const LIKE_AN_ADDRESS = /@|\w\.[a-z]{2,3}$/;
 
 export const TOO_MANY_BYTES = `This is larger than ${LIMITS.importBytes / 1024 / 1024} MB. Keep only the name, address and group columns, and try again.`;
 
@@ -33,7 +34,7 @@ export function richestInAddresses(rows, indexes) {
 function findHeadingRow(rows, emailIndex) {
     const first = rows.findIndex((row) => emailAt(row, emailIndex));
     const second = rows.findIndex((row, index) => index > first && emailAt(row, emailIndex));
-    const couldBe = (row) => row.cells[emailIndex] && !row.cells[emailIndex].includes('@');
+    const couldBe = (row) => row.cells[emailIndex] && !LIKE_AN_ADDRESS.test(row.cells[emailIndex]);
     const knownWords = (row) => row.cells.filter(meaningOf).length;
     // Below an address, a row whose only known word is such as "Volunteer" is a person who has none.
     const isPerson = (row, index) => index > first && knownWords(row) < 2 && !meaningOf(row.cells[emailIndex]);
@@ -43,6 +44,15 @@ function findHeadingRow(rows, emailIndex) {
     return (
         maxBy(candidates.filter(knownWords).reverse(), knownWords) ?? candidates.find((row) => row === rows[first - 1])
     );
+}
+
+/** A row that seems to hold several people's addresses, of which only one would be read. */
+function findCrowdedRow(rows, emailIndex, headings) {
+    const addressesIn = ({ cells }) => cells.filter((cell) => cell.includes('@')).length;
+    const isBareList = !headings && rows.every(({ cells }) => cells.every((cell) => !cell || cell.includes('@')));
+    if (isBareList) return rows.find((row) => addressesIn(row) > 1);
+    const addressed = rows.filter((row) => row.cells[emailIndex]?.includes('@'));
+    return addressed.length === 1 && addressed.find((row) => addressesIn(row) > 2);
 }
 
 /**
@@ -64,10 +74,9 @@ export function findTable(grid) {
             `This has ${formatCount(rows.length)} rows, and one import takes ${formatCount(LIMITS.importRows)}. Split it and import the parts.`,
         );
     }
-    const addressed = rows.filter((row) => row.cells[emailIndex]?.includes('@'));
-    if (addressed.length === 1 && indexes.filter((index) => emailAt(addressed[0], index)).length > 2) {
-        throw new Refusal(`The addresses stand side by side in row ${addressed[0].number}. Give each person a row.`);
-    }
+    const crowded = findCrowdedRow(rows, emailIndex, headings);
+    if (crowded)
+        throw new Refusal(`The addresses stand side by side in row ${crowded.number}. Give each person a row.`);
 
     const kept = filledIndexes(rows);
     return {
