@@ -19,6 +19,8 @@ const SIGN_IN_PROBLEMS = {
     'auth/argument-error': () => new Refusal('This link is not complete.', { code: 'dead-link' }),
     'auth/invalid-email': () => invalid('email', 'Enter the address that the link was sent to.'),
     'auth/user-disabled': () => new Refusal('This account has been switched off.'),
+    'auth/operation-not-allowed': () => new Refusal('Sign-in by e-mail link is not switched on in Firebase.'),
+    'auth/unauthorized-continue-uri': () => new Refusal('This site is not among Firebase’s authorized domains.'),
     'auth/quota-exceeded': () =>
         new Refusal('No more e-mails can be sent today. Try again tomorrow.', { code: 'quota' }),
     'auth/too-many-requests': () => new Refusal('Too many tries. Wait a few minutes.', { code: 'quota' }),

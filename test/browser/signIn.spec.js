@@ -137,3 +137,16 @@ test('an app that stays open shows the next person nothing that the last one had
     await device.sees('This task isn’t available');
     expect((await shown.jsonValue()).filter((text) => text.includes('Gloves'))).toEqual([]);
 });
+
+test('a project that is not set up for sign-in links says what it lacks', async ({ onPhone }) => {
+    const visitor = await onPhone(null, '/', { serviceWorkers: 'block' });
+    await visitor.field('E-mail address').fill(uniqueEmail());
+    const causes = { OPERATION_NOT_ALLOWED: /not switched on/, UNAUTHORIZED_DOMAIN: /authorized domains/ };
+    for (const [message, cause] of Object.entries(causes)) {
+        const refusal = { status: 400, json: { error: { message } }, headers: { 'Access-Control-Allow-Origin': '*' } };
+        await visitor.page.route(/sendOobCode/, (route) => route.fulfill(refusal));
+        visitor.expectRefusal();
+        await visitor.press('Send me a link');
+        await visitor.sees(cause);
+    }
+});
