@@ -57,6 +57,12 @@ function followAudience(own, from, to) {
     };
 }
 
+/** The plan from which an edit of `events` starts. One date of a series has no rule to change, nor one to keep to. */
+export function planToRevise(events, scope) {
+    const plan = planOf(events[0], events.length);
+    return scope === 'date' ? { ...plan, repeat: null } : plan;
+}
+
 /**
  * What editing the first of `events` into `plan` does to them all, as `{ before, after }` for each date. A new date
  * has no `before`, and a date that the series loses is cancelled. Only what the organizer changed is carried to the
@@ -70,7 +76,7 @@ export function revise(events, plan, scope) {
         ];
     }
 
-    const original = planOf(first, events.length);
+    const original = planToRevise(events, scope);
     const edited = Object.keys(plan).filter((field) => !isEqual(plan[field], original[field]));
     // Times make sense only together.
     const carried = edited.some((field) => TIMING.includes(field)) ? [...edited, ...TIMING, 'replyBy'] : edited;

@@ -207,6 +207,26 @@ test('the agenda is filtered, and the calendar finds a day’s events', async ({
     await vera.seesNo('Sorting night');
 });
 
+test('the last date of a series is put off past the series’ end, and invites more', async ({ world, atDesk }) => {
+    const event = await planEvent(world, {
+        repeat: repeating(null, { until: addDays(TUESDAY, 7) }),
+        audience: { ...NOBODY, groupIds: [world.crew] },
+    });
+    const [, last] = await event.dates();
+    const omar = await atDesk(world.omar, world.href(`events/${last.id}`));
+    await omar.press('Edit');
+    await omar.link('This date').click();
+    await omar.field('Starts date').fill(addDays(TUESDAY, 8));
+    await omar.press('Save');
+    await expect.poll(() => event.read(last.id)).toMatchObject({ revision: 1, repeat: last.repeat });
+
+    await omar.press('Event options');
+    await omar.press('Invite more');
+    await omar.role('checkbox', /^Wen/).click();
+    await omar.press('Invite 1 more');
+    await expect(omar.role('group', '3 No reply')).toBeVisible();
+});
+
 test('a new start from a date that was moved alone adds no weekday to its series', async ({ world, atDesk }) => {
     const event = await planEvent(world, { repeat: repeating(null, { until: addDays(TUESDAY, 20) }) });
     await event.edit(on(addDays(TUESDAY, 1)));

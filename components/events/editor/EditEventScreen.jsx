@@ -4,8 +4,8 @@ import { useNow } from '../../../context/useNow';
 import { editEvent, useSeries } from '../../../data/events';
 import { useMembership } from '../../../data/membership';
 import { useIsLatest } from '../../../data/sync/useLive';
-import { planOf, planSchema } from '../../../functions/domain/eventPlan';
-import { isRelocated, managingObjection, revise } from '../../../functions/domain/eventRevision';
+import { planSchema } from '../../../functions/domain/eventPlan';
+import { isRelocated, managingObjection, planToRevise, revise } from '../../../functions/domain/eventRevision';
 import { fromDateOn } from '../../../functions/domain/events';
 import { plural } from '../../../functions/domain/words';
 import { DetailScreen, RefusedScreen, UnloadedScreen } from '../../shell/DetailScreen';
@@ -26,7 +26,7 @@ function EditEventForm({ events, scope }) {
     const now = useNow();
     const [isCorrection, setIsCorrection] = useState(false);
     const form = useForm({
-        initial: valuesOf(planOf(event, events.length)),
+        initial: valuesOf(planToRevise(events, scope)),
         schema: planSchema,
         draft: `event/${event.id}/${scope}`,
         isEdit: true,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { editEvent, useSeries } from '../../../data/events';
 import { useMembership } from '../../../data/membership';
 import { isNobody, NOBODY, peopleIn } from '../../../functions/domain/audience';
-import { planOf } from '../../../functions/domain/eventPlan';
+import { planToRevise } from '../../../functions/domain/eventRevision';
 import { fromDateOn, invitedTo } from '../../../functions/domain/events';
 import { formatCount } from '../../../functions/domain/words';
 import { AudienceSheet } from '../../members/AudienceSheet';
@@ -21,7 +21,7 @@ export function InviteMoreSheet({ event, onClose }) {
     const isNew = (person) => !isInvited(person);
 
     async function invite() {
-        const plan = planOf(event, fromDateOn(event, series.data).length);
+        const plan = planToRevise(fromDateOn(event, series.data), scope);
         const audience = {
             ...more,
             groupIds: union(plan.audience.groupIds, more.groupIds),
