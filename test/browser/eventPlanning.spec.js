@@ -255,3 +255,12 @@ test('two organizers who edit different fields at once keep both changes', async
     await ada.press('Save');
     await expect.poll(event.read).toMatchObject({ title: 'Packing night', location: 'Town hall' });
 });
+
+test('the dates that a new start passes on its way leave the repeat as it was', async ({ world, atDesk }) => {
+    const event = await planEvent(world, { repeat: repeating(4, { weekdays: [2, 4] }) });
+    const omar = await atDesk(world.omar, `${event.href}/edit?scope=following`);
+    for (const days of [1, 2, 3, 4, 5, 6, 7]) await omar.field('Starts date').fill(addDays(TUESDAY, days));
+    await omar.press('Save');
+    const dates = async () => (await event.dates()).map(({ ruleDate }) => ruleDate);
+    await expect.poll(dates).toEqual([7, 9, 14, 16].map((days) => addDays(TUESDAY, days)));
+});

@@ -24,7 +24,7 @@ import { Stepper } from '../../ui/Stepper';
 import { Tag } from '../../ui/Tag';
 import { TextBox } from '../../ui/TextField';
 import { ordinal } from '../wording';
-import { numberField } from './planValues';
+import { numberField, withRepeat } from './planValues';
 
 const USUAL_COUNT = 8;
 const USUAL_DAYS = 90;
@@ -113,16 +113,23 @@ export function RepeatSheet({ form, onClose }) {
     } = form.values;
     const isWeekly = repeat?.pattern === 'weekly';
     const change = (changes) =>
-        form.set({
-            repeat: { every: 1, weekdays: [weekdayOf(date)], count: USUAL_COUNT, until: null, ...repeat, ...changes },
-        });
+        form.set(
+            withRepeat({
+                every: 1,
+                weekdays: [weekdayOf(date)],
+                count: USUAL_COUNT,
+                until: null,
+                ...repeat,
+                ...changes,
+            }),
+        );
     return (
         <Sheet title="Repeat" onClose={onClose} footer={<Button title="Done" onPress={onClose} />}>
             <Chips
                 label="Repeat"
                 options={patternsFor(date)}
                 value={repeat?.pattern ?? null}
-                onChange={(pattern) => (pattern ? change({ pattern }) : form.set({ repeat: null }))}
+                onChange={(pattern) => (pattern ? change({ pattern }) : form.set(withRepeat(null)))}
                 wrap
             />
             {repeat && (

@@ -20,21 +20,26 @@ function followStart(repeat, from, to) {
 
 /**
  * The changes to a form that a new start brings: the end and the deadline move along. While a date is half typed there
- * is no start, so `lastStart` remembers the one that they were measured from.
+ * is no start, so `lastStart` remembers the one that they were measured from. The repeat follows from
+ * `beforeMove`, the rule and the date as they were chosen together, so that dates passed on the way leave no trace.
  */
-export function withStart({ lastStart, end, replyBy, repeat }, start) {
+export function withStart({ lastStart, end, replyBy, repeat, beforeMove }, start) {
     const shift = onTheClock(start) - onTheClock(lastStart);
     if (Number.isNaN(shift)) return { start };
     const move = (moment) =>
         moment && !Number.isNaN(onTheClock(moment)) ? wallClockOf(onTheClock(moment) + shift, 'UTC') : moment;
+    const chosen = beforeMove ?? { repeat, date: lastStart.date };
     return {
         start,
         lastStart: start,
         end: move(end),
         replyBy: move(replyBy),
-        repeat: repeat && followStart(repeat, lastStart.date, start.date),
+        repeat: chosen.repeat && followStart(chosen.repeat, chosen.date, start.date),
+        beforeMove: chosen,
     };
 }
+
+export const withRepeat = (repeat) => ({ repeat, beforeMove: null });
 
 /** An event that is still to come, but that nobody could answer, is rarely meant. */
 export function deadlineWarning(values, now) {
