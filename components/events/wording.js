@@ -1,6 +1,6 @@
 import { DAY } from '../../functions/domain/time';
-import { wallClockOf, zoneCity } from '../../functions/domain/wallClock';
-import { daysFrom, formatInstant } from '../../utils/dates';
+import { daysBetween, wallClockOf, zoneCity } from '../../functions/domain/wallClock';
+import { daysFrom, deviceZone, formatInstant } from '../../utils/dates';
 
 const DAYS_NAMED_BY_WEEKDAY = 6;
 
@@ -36,9 +36,11 @@ export function describeHours(event) {
 export const describeViewerTime = (event) =>
     isElsewhere(event) && `${formatInstant(event.startsAt, 'weekdayTime')} your time`;
 
-export function describeDistance({ startsAt, endsAt }, now) {
+export function describeDistance({ startsAt, endsAt, allDay, timeZone }, now) {
     if (now >= startsAt) return now < endsAt && 'happening now';
-    const days = daysFrom(now, startsAt);
+    // An all-day event has the same date for everyone.
+    const { date } = wallClockOf(startsAt, allDay ? timeZone : deviceZone());
+    const days = daysBetween(wallClockOf(now, deviceZone()).date, date);
     return ['today', 'tomorrow'][days] ?? `in ${days} days`;
 }
 

@@ -1,5 +1,5 @@
 import { NOBODY } from '../../functions/domain/audience.js';
-import { addDays } from '../../functions/domain/wallClock.js';
+import { addDays, daysBetween, wallClockOf } from '../../functions/domain/wallClock.js';
 import { expect, test } from '../support/browser.js';
 import { planEvent } from '../support/events.js';
 import { on, repeating, TUESDAY } from '../support/plans.js';
@@ -63,6 +63,12 @@ test('a browser in New York plans 09:00 in Los Angeles, and screens and notices 
     await vera.link(/^You’re invited: Beach day.*9:00 – 11:00 AM \(Los Angeles time\)/).click();
     await vera.sees(/^0?9:00 – 11:00 Los Angeles time/);
     await vera.sees(/17:00 your time$/);
+});
+
+test('an all-day event is as many days away as its date, also west of its zone', async ({ world, onPhone }) => {
+    const event = await planEvent(world, { allDay: true, timeZone: 'America/New_York' });
+    const vera = await onPhone(world.vera, event.href, { timezoneId: 'America/Chicago' });
+    await vera.sees(`All day · in ${daysBetween(wallClockOf(Date.now(), 'America/Chicago').date, TUESDAY)} days`);
 });
 
 test('a series is previewed, moved with a warning, and cancelled from a date on', async ({
