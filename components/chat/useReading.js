@@ -1,6 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useIsInFront } from '../../context/useIsInFront';
+import { useIsLookedAt } from '../../context/useIsLookedAt';
 import { useMarker } from '../../data/chat';
 import { useMarkingRead } from '../../data/markers';
 import { useMembership } from '../../data/membership';
@@ -15,13 +14,12 @@ const MOST_TO_CATCH_UP = 300;
 export function useReading(threadId, { data, confirmed, hasMore, loadMore }) {
     const { me } = useMembership();
     const marker = useMarker(threadId);
-    const isFocused = useIsFocused();
-    const isInFront = useIsInFront();
+    const isLookedAt = useIsLookedAt();
     const online = useOnline();
     const [wasReading, setWasReading] = useState(false);
     const [news, setNews] = useState({ after: 0, upTo: 0 });
 
-    const isLooking = isFocused && isInFront && (online ? confirmed && marker.confirmed : Boolean(data));
+    const isLooking = isLookedAt && (online ? confirmed && marker.confirmed : Boolean(data));
     const newestAt = data?.find((message) => message.authorId !== me.id)?.createdAt;
     const loadedFrom = (hasMore && data?.at(-1)?.createdAt) || 0;
     const hasUnread = newestAt > marker.readAt;

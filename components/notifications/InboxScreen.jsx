@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
+import { useIsLookedAt } from '../../context/useIsLookedAt';
 import { useNow } from '../../context/useNow';
 import { useMarkingRead } from '../../data/markers';
 import { INBOX, useInbox } from '../../data/notifications';
@@ -12,7 +12,7 @@ import { PushOffer } from './PushOffer';
 
 export function InboxScreen() {
     const inbox = useInbox();
-    const isFocused = useIsFocused();
+    const isLookedAt = useIsLookedAt();
     const now = useNow();
     const readAt = inbox.marker?.readAt;
     const newestAt = inbox.data?.[0]?.createdAt;
@@ -21,7 +21,7 @@ export function InboxScreen() {
     const [marker, setMarker] = useState(inbox.marker);
     if (!marker && inbox.marker) setMarker(inbox.marker);
 
-    useMarkingRead(INBOX, isFocused && newestAt > readAt && newestAt);
+    useMarkingRead(INBOX, isLookedAt && newestAt > readAt && newestAt);
 
     const rows = marker && inbox.data && inboxRowsOf(inbox.data, marker);
     const newCount = rows && badgeOf({ ...inbox, marker });

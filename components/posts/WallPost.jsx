@@ -1,7 +1,7 @@
 import { useViewability } from '@legendapp/list/react-native';
-import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useIsLookedAt } from '../../context/useIsLookedAt';
 import { useSeen } from '../../data/reach';
 import { hrefTo } from '../../data/session';
 import { plural } from '../../functions/domain/words';
@@ -17,9 +17,9 @@ export const SEEN_ON_A_WALL = { id: 'seen', minimumViewTime: 1000, viewAreaCover
 
 export function WallPost({ post }) {
     const [inView, setInView] = useState(false);
-    const isFocused = useIsFocused();
+    const isLookedAt = useIsLookedAt();
     useViewability(({ key, isViewable }) => setInView(isViewable && key === post.id), SEEN_ON_A_WALL.id);
-    useSeen('post', post, inView && isFocused);
+    useSeen('post', post, inView && isLookedAt);
     return (
         <Card role="article">
             <PostContent post={post} abridged />

@@ -122,3 +122,24 @@ test('an event’s report tells never opened from opened with no reply', async (
     await expect(row(omar, 'Vera Novak')).toContainText('Opened, no reply');
     await expect(row(omar, 'Viktor Åberg')).toHaveCount(0);
 });
+
+test('a tab in the background neither sees a post nor reads the inbox', async ({ world, atDesk }) => {
+    const wall = await atDesk(world.vera, world.href());
+    await wall.sees('No posts yet');
+    const inbox = await atDesk(world.vera, world.href('notifications'));
+    await inbox.sees('Nothing yet');
+    for (const tab of [wall, inbox]) await tab.setVisibility('hidden');
+    await world.write('posts/news', postBy(world.omar, { body: 'New gloves are in' }));
+    for (const tab of [wall, inbox]) await tab.sees('New gloves are in');
+
+    // Wen comes later and looks, so by her receipt Vera's would have arrived.
+    await atDesk(world.wen, world.href());
+    const receiptOf = (person) => world.read(`reach/post_news/receipts/${person.id}`);
+    await expect.poll(() => receiptOf(world.wen)).not.toBeNull();
+    await expect(wall.link('Notifications, 1 new')).toBeVisible();
+    expect(await receiptOf(world.vera)).toBeNull();
+
+    for (const tab of [wall, inbox]) await tab.setVisibility('visible');
+    await expect(wall.link('Notifications')).toBeVisible();
+    await expect.poll(() => receiptOf(world.vera)).not.toBeNull();
+});

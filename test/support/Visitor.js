@@ -93,6 +93,13 @@ export class Visitor {
 
     goOnline = () => this.page.context().setOffline(false);
 
+    /** Puts the tab behind another, or with 'visible' in front again. A headless browser has no such thing. */
+    setVisibility = (state) =>
+        this.page.evaluate((value) => {
+            Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+            document.dispatchEvent(new Event('visibilitychange'));
+        }, state);
+
     async openTab(href = this.page.url()) {
         const tab = await Visitor.open(this.page.context(), this.visitors);
         await tab.page.goto(href);
