@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { use, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Boundary } from './Boundary';
 import { Notice } from './Notice';
@@ -19,6 +19,20 @@ const idOf = (item) => item.id;
 
 const Item = ({ render, item, index }) => render(item, index);
 
+/** A list reports its end once, and a page may add no row to it, so `live` is read on until it has grown. */
+function useReadingOn(live) {
+    const length = live?.data?.length;
+    const lengthAtEnd = useRef(null);
+    useEffect(() => {
+        if (lengthAtEnd.current === length) live?.loadMore?.();
+        else lengthAtEnd.current = null;
+    });
+    return () => {
+        lengthAtEnd.current = length;
+        live?.loadMore?.();
+    };
+}
+
 /**
  * The scrolling body of a screen that is a list of any length: `header`, then the rows of `data` or of a `live`
  * source, or else its skeleton, problem or `empty` state. Rows have ids. `cards` sets them apart.
@@ -28,6 +42,7 @@ export function List({ live, data = live?.data, header, footer, empty, renderIte
     // The list works out a place for every row that it is given, so the first screenful does not wait for thousands.
     const [isShown, setShown] = useState(false);
     const holdsBack = !isShown && !props.initialScrollAtEnd && data?.length > FIRST_ROWS;
+    const readOn = useReadingOn(live);
     return (
         <LegendList
             style={FILL}
@@ -38,7 +53,7 @@ export function List({ live, data = live?.data, header, footer, empty, renderIte
             recycleItems={false}
             estimatedItemSize={cards ? 150 : 62}
             {...KEYBOARD}
-            onEndReached={live?.loadMore}
+            onEndReached={readOn}
             renderItem={({ item, index }) => (
                 <Column className={cards ? 'pb-3' : ''}>
                     <Boundary fallback={UNREADABLE}>
