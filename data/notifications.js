@@ -1,3 +1,5 @@
+import { union } from 'es-toolkit/array';
+import { useEffect } from 'react';
 import { badgeOf, isSettledBy, isUnread } from '../functions/domain/notifications';
 import { markerPath, useMarking } from './markers';
 import { currentCommunityId, inAccount } from './session';
@@ -5,6 +7,8 @@ import { useLive } from './sync/useLive';
 import { usePages } from './sync/usePages';
 
 const PAGE_SIZE = 20;
+// As many ids as the rules let a marker hold.
+const MOST_COUNTED = 100;
 
 export const INBOX = 'inbox';
 
@@ -20,12 +24,28 @@ export function useInbox() {
     return stored.data === undefined ? stored : { ...pages, marker: { readAt: 0, openedIds: [], ...stored.data } };
 }
 
-export const useInboxBadge = () => badgeOf(useInbox());
+/** The newest of the inbox. Opened notifications may hide unread ones, so it reads on past them. */
+function useNewest() {
+    const inbox = useInbox();
+    const { marker, loadMore } = inbox;
+    const data = inbox.data?.slice(0, MOST_COUNTED) ?? [];
+    const oldest = data.at(-1);
+    const mayMissSome =
+        oldest && data.length < MOST_COUNTED && oldest.createdAt > marker.readAt && !isUnread(oldest, marker);
+    useEffect(() => {
+        if (mayMissSome) loadMore();
+    }, [mayMissSome, loadMore]);
+    return { ...inbox, data };
+}
 
-/** Marks the notifications that the open screen, at `path`, settles. The marker keeps only the first page's ids. */
+export const useInboxBadge = () => badgeOf(useNewest());
+
+/** Marks the notifications that the open screen, at `path`, settles. */
 export function useSettling(path) {
-    const { data = [], marker } = useInbox();
+    const { data, marker } = useNewest();
     const isSettled = (notification) => isSettledBy(notification, path) && isUnread(notification, marker);
-    const opened = data.filter((notification) => isSettled(notification) || marker.openedIds.includes(notification.id));
-    useMarking(INBOX, data.some(isSettled) && { openedIds: opened.slice(0, PAGE_SIZE).map(({ id }) => id) });
+    const ids = data
+        .filter((notification) => isSettled(notification) || marker.openedIds.includes(notification.id))
+        .map(({ id }) => id);
+    useMarking(INBOX, data.some(isSettled) && { openedIds: union(ids, marker.openedIds).slice(0, MOST_COUNTED) });
 }

@@ -47,3 +47,8 @@ test('the inbox reads on past a long conversation', async ({ world, onPhone }) =
     await wen.sees('Line 65');
     await wen.sees('Your role is now Organizer');
 });
+
+test('the bell still counts a notice from before a long chat that has been read', async ({ world, atDesk }) => {
+    const wen = await atDesk(world.wen, world.href(await buryNotice(world)));
+    await expect(wen.link('Notifications, 1 new')).toBeVisible();
+});
