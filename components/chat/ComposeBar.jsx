@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { usePalette } from '../../context/ThemeContext';
 import { useDraft } from '../../context/useDraft';
@@ -26,12 +26,13 @@ const isSendKey = ({ key, shiftKey, keyCode }) => key === 'Enter' && !shiftKey &
  */
 export function ComposeBar({ label, draft: draftName, withPhotos = false, autoFocus = false, onSend }) {
     const draft = useDraft(draftName, BLANK);
+    const [isPreparing, setPreparing] = useState(false);
     const input = useRef(null);
     const isDesk = useIsDesk();
     const colors = usePalette();
     const { body, photos } = draft.value;
     const { output: trimmed, errors } = check(bodySchema, body);
-    const isReady = !errors && (trimmed !== '' || photos.length > 0);
+    const isReady = !errors && !isPreparing && (trimmed !== '' || photos.length > 0);
     const change = (changes) => draft.setValue((now) => ({ ...now, ...changes }));
     const addPhotos = (added) => draft.setValue((now) => ({ ...now, photos: [...now.photos, ...added] }));
 
@@ -59,7 +60,9 @@ export function ComposeBar({ label, draft: draftName, withPhotos = false, autoFo
             <FieldError error={errors?.form} />
             {errors && <Counter length={body.length} limit={LIMITS.message} />}
             <View className="flex-row items-end gap-2.5">
-                {withPhotos && <AddPhotoButton room={LIMITS.photos - photos.length} onAdd={addPhotos} />}
+                {withPhotos && (
+                    <AddPhotoButton room={LIMITS.photos - photos.length} onAdd={addPhotos} onPreparing={setPreparing} />
+                )}
                 <TextInput
                     ref={input}
                     multiline

@@ -6,8 +6,8 @@ import { IconButton } from '../ui/IconButton';
 import { usePhotoPicker } from './usePhotoPicker';
 
 /** Calls `onAdd(photos)` with up to `room` photos. Without a MediaStore it is absent, and `PhotoStrip` says why. */
-export function AddPhotoButton({ room, onAdd, inWords = false }) {
-    const { pick, preparing, sheet } = usePhotoPicker({ room, onAdd });
+export function AddPhotoButton({ room, onAdd, onPreparing, inWords = false }) {
+    const { pick, preparing, sheet } = usePhotoPicker({ room, onAdd, onPreparing });
     const { accent } = usePalette();
     if (!hasMediaStore()) return null;
     if (preparing > 0)

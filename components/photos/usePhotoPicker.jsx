@@ -9,8 +9,9 @@ import { AccessSheet, SOURCES } from './AccessSheet';
 /**
  * The way from a press to `onAdd(photos)`, for at most `room` photos. `pick` starts it, `sheet` has to be rendered, and
  * `preparing` counts the files that `keep` has yet to work through. `take(files)` joins it with files chosen elsewhere.
+ * `onPreparing` is told whether photos are on their way to `onAdd`, so that nothing is sent without them.
  */
-export function usePhotoPicker({ room, keep = keepPhoto, onAdd }) {
+export function usePhotoPicker({ room, keep = keepPhoto, onAdd, onPreparing }) {
     const [choosing, setChoosing] = useState(false);
     const [denied, setDenied] = useState(null);
     const [preparing, setPreparing] = useState(0);
@@ -24,11 +25,13 @@ export function usePhotoPicker({ room, keep = keepPhoto, onAdd }) {
         if (files.length > room) toast.problem(`There was room for ${room} of the ${files.length} that you chose.`);
         const fitting = files.slice(0, room);
         const kept = [];
+        onPreparing?.(true);
         for (const [index, file] of fitting.entries()) {
             setPreparing(fitting.length - index);
             await attempt(async () => kept.push(await keep(file)));
         }
         setPreparing(0);
+        onPreparing?.(false);
         if (kept.length > 0) await add.current?.(kept);
     }
 

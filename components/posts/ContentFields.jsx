@@ -24,6 +24,7 @@ export function ContentFields({ form, children }) {
                     inWords
                     room={LIMITS.photos - photos.value.length}
                     onAdd={(added) => photos.onChange([...photos.value, ...added])}
+                    onPreparing={form.setWaiting}
                 />
                 {children}
             </View>

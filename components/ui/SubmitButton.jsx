@@ -3,7 +3,7 @@ import { Button } from './Button';
 import { Text } from './Text';
 
 /** Sends a `useForm` form, and points up to errors that may have scrolled out of view. */
-export function SubmitButton({ form, needsNetwork = true, ...button }) {
+export function SubmitButton({ form, needsNetwork = true, disabled, ...button }) {
     const problems = Object.keys(form.errors).length;
     return (
         <>
@@ -12,7 +12,12 @@ export function SubmitButton({ form, needsNetwork = true, ...button }) {
                     Check {plural(problems, 'field')} above.
                 </Text>
             )}
-            <Button onPress={form.submit} needsNetwork={needsNetwork} {...button} />
+            <Button
+                onPress={form.submit}
+                needsNetwork={needsNetwork}
+                disabled={disabled || form.isWaiting}
+                {...button}
+            />
         </>
     );
 }

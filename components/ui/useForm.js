@@ -13,11 +13,13 @@ const asTyped = (values) => values;
  * first try on, each at its field, the server's too. `onSubmit(input, requestId)` gets the same request id for the
  * same input; it returns false to stay in the form. With a `draft` name the values are kept on the device till then.
  * With `isEdit` only the fields that were touched are held, so that saving undoes nobody's change to the others.
+ * A field whose value is still on its way calls `setWaiting`, which turns off the `SubmitButton`.
  */
 export function useForm({ initial, schema, toInput = asTyped, draft: draftName, isEdit = false, onSubmit }) {
     const draft = useDraft(draftName, isEdit ? NO_CHANGES : initial);
     const [tried, setTried] = useState(false);
     const [refused, setRefused] = useState(null);
+    const [isWaiting, setWaiting] = useState(false);
     const request = useRef(null);
     const sending = useRef(null);
 
@@ -58,5 +60,5 @@ export function useForm({ initial, schema, toInput = asTyped, draft: draftName, 
 
     const field = (name) => ({ value: values[name], error: errors[name], onChange: (value) => set({ [name]: value }) });
 
-    return { values, errors, set, field, submit, reset, restored: draft.restored };
+    return { values, errors, set, field, submit, reset, isWaiting, setWaiting, restored: draft.restored };
 }

@@ -9,6 +9,7 @@ import {
     expectLoaded,
     expectRemoved,
     failUploads,
+    holdPreparing,
     storedUrl,
 } from '../support/photos.js';
 import { deviceTokensOf } from '../support/push.js';
@@ -75,6 +76,22 @@ test('a posted photo reaches a second browser upright, at 2,048 px and without i
     await wen.press('Previous photo');
     await wen.sees('1 of 2');
 });
+
+for (const [thing, screen, field, button, collection] of [
+    ['post', 'posts/new', 'Your post', PUBLISH, 'posts'],
+    ['message', 'chat/all', 'Message', 'Send', 'threads/all/messages'],
+]) {
+    test(`a ${thing} waits for the photos that are being prepared`, async ({ world, onPhone }) => {
+        const omar = await onPhone(world.omar, world.href(screen));
+        await omar.field(field).fill('Pictures of the day');
+        const release = await holdPreparing(omar);
+        await addPhotos(omar, 2);
+        await expect(omar.button(button)).toBeDisabled();
+        await release();
+        await omar.press(button);
+        await expect.poll(() => world.readAll(collection)).toMatchObject([{ photos: [{}, {}] }]);
+    });
+}
 
 test('a photo posted offline outlasts a restart, a failed upload and a reload, and goes on Retry', async ({
     world,

@@ -62,3 +62,15 @@ function countKeptFiles() {
 }
 
 export const expectKeptFiles = ({ page }, count) => expect.poll(() => page.evaluate(countKeptFiles)).toBe(count);
+
+/** Holds up the preparing of chosen pictures, as a slow phone does, until the returned function is called. */
+export async function holdPreparing({ page }) {
+    await page.evaluate(() => {
+        const { toBlob } = HTMLCanvasElement.prototype;
+        const released = new Promise((resolve) => (window.releasePreparing = resolve));
+        HTMLCanvasElement.prototype.toBlob = function (...args) {
+            released.then(() => toBlob.apply(this, args));
+        };
+    });
+    return () => page.evaluate(() => window.releasePreparing());
+}
