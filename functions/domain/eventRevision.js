@@ -1,4 +1,4 @@
-import { difference, minBy, sortBy, union, zip } from 'es-toolkit/array';
+import { difference, minBy, sortBy, union } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { fieldsOf, movedTo, planOf } from './eventPlan.js';
 import { CANCELLED } from './events.js';
@@ -35,7 +35,7 @@ function pairWithSlots(events, slots, moves) {
     return [...pairs, ...open.map((slot) => [null, slot])];
 }
 
-/** Pairs for a series with a new first date. Where one date would leap over those that stay, they all move. */
+/** Pairs for a series with a new first date. None leaps over those that stay: it is cancelled, and another added. */
 function pairAfterMove(events, slots) {
     const pairs = pairWithSlots(events, slots, firstOpen);
     const taken = sortBy(
@@ -43,7 +43,7 @@ function pairAfterMove(events, slots) {
         [([event]) => slotOf(event)],
     );
     const keepsOrder = taken.every(([, slot], index) => index === 0 || slot > taken[index - 1][1]);
-    return keepsOrder ? pairs : zip(events, slots);
+    return keepsOrder ? pairs : pairWithSlots(events, slots, nearestInTheWeek);
 }
 
 /** A date's own audience, with those added and without those removed between `from` and `to`. */

@@ -225,15 +225,18 @@ test('a creator who may no longer create events adds no dates', async () => {
 });
 
 for (const [start, dates] of [
-    ['2027-04-27', ['04-27T18', '05-04T18', '05-11T18']],
-    ['2027-04-13', ['04-13T18', '04-20T18', '04-27T18']],
+    ['2027-04-27', ['04-20T18 off', '04-27T18', '05-04T18', '05-11T18']],
+    ['2027-04-13', ['04-13T18', '04-20T18', '04-27T18', '05-04T18 off']],
 ]) {
-    test(`a series moved by a whole week, to ${start}, keeps its dates and their answers in order`, async () => {
+    test(`in a series moved by a whole week, to ${start}, no answer changes its day`, async () => {
         const { event, calendar } = await arrange({ repeat: repeating(3) });
-        const ids = async () => (await event.dates()).map(({ id }) => id);
-        const before = await ids();
+        const starts = async () => (await event.dates()).map(({ id, startsAt }) => `${id} ${startsAt}`);
+        const before = await starts();
         await event.edit({ scope: 'following', ...on(start) });
         assert.deepEqual(await calendar(), dates);
-        assert.deepEqual(await ids(), before);
+        assert.deepEqual(
+            (await starts()).filter((date) => before.includes(date)),
+            before,
+        );
     });
 }
