@@ -69,7 +69,7 @@ function RequestForm({ chains, earlier }) {
                     limit={LIMITS.longText}
                     {...form.field('details')}
                 />
-                <AttachmentField {...form.field('attachments')} />
+                <AttachmentField onPreparing={form.setWaiting} {...form.field('attachments')} />
                 <ChainField chains={chains} {...form.field('templateId')} />
             </Page>
         </DetailScreen>

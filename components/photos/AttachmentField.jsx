@@ -14,11 +14,11 @@ import { usePhotoPicker } from './usePhotoPicker';
 const ALLOWANCE = `Up to ${LIMITS.photos} photos or PDFs. A PDF can be ${MAX_FILE_MEGABYTES} MB at most.`;
 
 /** Photos and PDFs, which stay on the device until the form hands them to `uploadNow`. */
-export function AttachmentField({ value, onChange, error }) {
+export function AttachmentField({ value, onChange, onPreparing, error }) {
     useKeptFiles(value);
     const room = LIMITS.photos - value.length;
     const onAdd = (added) => onChange([...value, ...added]);
-    const { pick, take, preparing, sheet } = usePhotoPicker({ room, keep: keepAttachment, onAdd });
+    const { pick, take, preparing, sheet } = usePhotoPicker({ room, keep: keepAttachment, onAdd, onPreparing });
     if (!hasMediaStore()) return <Field label="Attachments" hint={NO_MEDIA_STORE} />;
 
     async function pickPdfs() {

@@ -1,6 +1,6 @@
 import { addChain, addRequest } from '../support/approvals.js';
 import { expect, test } from '../support/browser.js';
-import { addPhotos, chooseFiles, expectLoaded } from '../support/photos.js';
+import { addPhotos, chooseFiles, expectLoaded, holdPreparing } from '../support/photos.js';
 
 const QUOTE = { name: 'Quote.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4\n%%EOF\n') };
 
@@ -108,4 +108,16 @@ test('an admin reassigns the step of an approver who has left', async ({ world, 
 
     await omar.link(/^New gloves.*Your turn/i).click();
     await expect(omar.button('Approve')).toBeVisible();
+});
+
+test('a request waits for the attachments that are being prepared', async ({ world, onPhone }) => {
+    await addChain(world, [world.omar]);
+    const vera = await onPhone(world.vera, world.href('approvals/new'));
+    await vera.field('Title').fill('New gloves');
+    const release = await holdPreparing(vera);
+    await addPhotos(vera);
+    await expect(vera.button('Send request')).toBeDisabled();
+    await release();
+    await vera.press('Send request');
+    await expect.poll(() => world.readAll('approvalRequests')).toMatchObject([{ attachments: [{}] }]);
 });
