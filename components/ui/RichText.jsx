@@ -1,4 +1,4 @@
-import { Platform, Text } from 'react-native';
+import { Platform, Text, View } from 'react-native';
 import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
 import { usePalette } from '../../context/ThemeContext';
 import { isSafeLink } from '../../utils/links';
@@ -14,6 +14,13 @@ const RULES = {
             {children}
         </WebLink>
     ),
+    // The library would count on from the first number, and turn "12. März, 19. März" into the 12th and the 13th.
+    list_item: (node, children, parents, styles) => (
+        <View key={node.key} className="flex-row">
+            <Text style={styles.listMark}>{node.sourceInfo ? node.sourceInfo + node.markup : '•'}</Text>
+            <View className="flex-1">{children}</View>
+        </View>
+    ),
     textgroup: (node, children, parents, styles) => (
         <Text key={node.key} selectable style={styles.textgroup}>
             {children}
@@ -24,17 +31,18 @@ const RULES = {
 const size = (pixels) => (Platform.OS === 'web' ? `${pixels / 16}rem` : pixels);
 
 function stylesFor(colors) {
+    const plain = {
+        color: colors.ink,
+        fontFamily: 'SpaceGrotesk_400Regular',
+        fontSize: size(16),
+        lineHeight: size(23),
+    };
     const bold = { fontFamily: 'SpaceGrotesk_700Bold', fontWeight: 'normal' };
     const heading = { ...bold, fontSize: size(18), lineHeight: size(25) };
     const code = { backgroundColor: colors.well, borderWidth: 0, borderRadius: 8 };
     return {
-        body: {
-            color: colors.ink,
-            fontFamily: 'SpaceGrotesk_400Regular',
-            fontSize: size(16),
-            lineHeight: size(23),
-            gap: 8,
-        },
+        body: { ...plain, gap: 8 },
+        listMark: { ...plain, marginHorizontal: 10 },
         paragraph: { marginTop: 0, marginBottom: 0 },
         textgroup: { width: '100%' },
         strong: bold,

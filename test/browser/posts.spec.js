@@ -225,3 +225,9 @@ test('a post whose photo will not upload can be given up', async ({ world, atDes
     await omar.sees('No posts yet');
     await expectKeptFiles(omar, 0);
 });
+
+test('a list keeps the numbers that were typed', async ({ world, onPhone }) => {
+    await world.write('posts/dates', postBy(world.omar, { body: '12. März\n19. März\n\n- Boots' }));
+    const vera = await onPhone(world.vera, world.href());
+    await expect(postsOf(vera)).toContainText('12.März19.März•Boots');
+});
