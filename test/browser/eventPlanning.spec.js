@@ -270,3 +270,11 @@ test('the dates that a new start passes on its way leave the repeat as it was', 
     const dates = async () => (await event.dates()).map(({ ruleDate }) => ruleDate);
     await expect.poll(dates).toEqual([7, 9, 14, 16].map((days) => addDays(TUESDAY, days)));
 });
+
+test('an all-day event offers reminders in days only', async ({ world, onPhone }) => {
+    const event = await planEvent(world, { reminderMinutesBefore: 60 });
+    const omar = await onPhone(world.omar, `${event.href}/edit`);
+    await omar.role('switch', 'All day').click();
+    await omar.press(/^Reminder.*1 day before/);
+    await expect(omar.role('radio')).toHaveText([/None/, /1 day/, /2 days/, /1 week/]);
+});

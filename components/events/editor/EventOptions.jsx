@@ -15,14 +15,21 @@ import { deadlineWarning } from './planValues';
 import { RepeatSheet } from './RepeatSheet';
 import { ReplyBySheet } from './ReplyBySheet';
 
+const ONE_DAY = 24 * 60;
+
 const REMINDERS = [
     { value: null, label: 'None' },
     { value: 60, label: '1 hour before' },
     { value: 3 * 60, label: '3 hours before' },
-    { value: 24 * 60, label: '1 day before' },
-    { value: 2 * 24 * 60, label: '2 days before' },
-    { value: 7 * 24 * 60, label: '1 week before' },
+    { value: ONE_DAY, label: '1 day before' },
+    { value: 2 * ONE_DAY, label: '2 days before' },
+    { value: 7 * ONE_DAY, label: '1 week before' },
 ];
+
+/** An all-day event is announced on an earlier day, whatever was chosen while it had hours. */
+const noticeFor = ({ allDay }, minutes) => (allDay && minutes ? Math.max(minutes, ONE_DAY) : minutes);
+
+const reminderOf = (values) => REMINDERS.find(({ value }) => value === noticeFor(values, values.reminderMinutesBefore));
 
 /** In a series the deadline moves along with each date, so it is said as a distance. */
 function describeReplyBy({ replyBy, repeat, lastStart }) {
@@ -59,13 +66,14 @@ const OPTIONS = {
     reminderMinutesBefore: {
         title: 'Reminder',
         icon: 'alarm-outline',
-        summary: (values) => REMINDERS.find(({ value }) => value === values.reminderMinutesBefore)?.label,
+        summary: (values) => reminderOf(values)?.label,
         Editor: ({ form, onClose }) => (
             <ChoiceSheet
                 title="Remind Going and Maybe"
-                options={REMINDERS}
+                options={REMINDERS.filter(({ value }) => value === noticeFor(form.values, value))}
                 onClose={onClose}
                 {...form.field('reminderMinutesBefore')}
+                value={reminderOf(form.values)?.value}
             />
         ),
     },
