@@ -267,8 +267,10 @@ test('the dates that a new start passes on its way leave the repeat as it was', 
     const omar = await atDesk(world.omar, `${event.href}/edit?scope=following`);
     for (const days of [1, 2, 3, 4, 5, 6, 7]) await omar.field('Starts date').fill(addDays(TUESDAY, days));
     await omar.press('Save');
+    await omar.sees('2 dates will be cancelled.');
+    await omar.confirm('Save changes');
     const dates = async () => (await event.dates()).map(({ ruleDate }) => ruleDate);
-    await expect.poll(dates).toEqual([7, 9, 14, 16].map((days) => addDays(TUESDAY, days)));
+    await expect.poll(dates).toEqual([null, null, ...[7, 9, 14, 16].map((days) => addDays(TUESDAY, days))]);
 });
 
 test('an all-day event offers reminders in days only', async ({ world, onPhone }) => {

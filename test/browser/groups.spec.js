@@ -28,7 +28,7 @@ test('an organizer makes, fills, renames and deletes a group, and joins another'
     await omar.role('checkbox', /^Ada/).click();
     await omar.checkAccess();
     await omar.press('Save');
-    await expect(wen.link(/^Drivers/)).toContainText(/4 members.*Yours/);
+    await expect(wen.link(/^Drivers/)).toContainText(/Yours.*4 members/);
 
     await omar.press('Add or remove people');
     await omar.role('checkbox', /^Wen/).click();
