@@ -46,6 +46,14 @@ function pairAfterMove(events, slots) {
     return keepsOrder ? pairs : pairWithSlots(events, slots, nearestInTheWeek);
 }
 
+/** The slots that a new rule gives from `events` on. Those that the first was put off beyond are earlier dates' own. */
+function slotsUnder(repeat, events) {
+    const from = slotOf(events[0]);
+    if (!repeat) return [from];
+    const passed = difference(datesOf(from, { ...repeat, count: null, until: dateOf(events[0]) }), events.map(slotOf));
+    return difference(datesOf(from, { ...repeat, count: repeat.count && repeat.count + passed.length }), passed);
+}
+
 /** A date's own audience, with those added and without those removed between `from` and `to`. */
 function followAudience(own, from, to) {
     const follow = (list) =>
@@ -82,10 +90,11 @@ export function revise(events, plan, scope) {
     const carried = edited.some((field) => TIMING.includes(field)) ? [...edited, ...TIMING, 'replyBy'] : edited;
 
     const hasMoved = plan.start.date !== original.start.date;
-    const keepsSlots = !hasMoved && !edited.includes('repeat');
-    const slots = keepsSlots ? events.map(slotOf) : datesOf(hasMoved ? plan.start.date : slotOf(first), plan.repeat);
+    const slotsInPlace = edited.includes('repeat') ? slotsUnder(plan.repeat, events) : events.map(slotOf);
 
-    const pairs = hasMoved ? pairAfterMove(events, slots) : pairWithSlots(events, slots, nearestInTheWeek);
+    const pairs = hasMoved
+        ? pairAfterMove(events, datesOf(plan.start.date, plan.repeat))
+        : pairWithSlots(events, slotsInPlace, nearestInTheWeek);
     return pairs.map(([before, slot]) => {
         if (!slot) return { before, after: { ...before, status: 'cancelled', repeat: null, ruleDate: null } };
         if (!before) return { before, after: fieldsOf(movedTo(plan, slot)) };

@@ -240,3 +240,15 @@ for (const [start, dates] of [
         );
     });
 }
+
+for (const [ending, repeat, longer] of [
+    ['count', repeating(3), repeating(3)],
+    ['last date', repeating(null, { until: '2027-05-04' }), repeating(null, { until: '2027-05-25' })],
+]) {
+    test(`a series extended by its ${ending}, from a date that was put off beyond the others, doubles none`, async () => {
+        const { event, calendar } = await arrange({ repeat });
+        await event.edit({ ...on('2027-05-11'), repeat: null });
+        await event.edit({ scope: 'following', ...on('2027-05-11'), repeat: longer });
+        assert.deepEqual(await calendar(), ['04-27T18', '05-04T18', '05-11T18', '05-18T18', '05-25T18']);
+    });
+}
