@@ -68,7 +68,10 @@ function followAudience(own, from, to) {
 /** The plan from which an edit of `events` starts. One date of a series has no rule to change, nor one to keep to. */
 export function planToRevise(events, scope) {
     const plan = planOf(events[0], events.length);
-    return scope === 'date' ? { ...plan, repeat: null } : plan;
+    if (scope === 'date') return { ...plan, repeat: null };
+    // From a date that was put off beyond the rule's last, only a count can say what is left.
+    const hasRunOut = datesOf(plan.start.date, plan.repeat).length === 0;
+    return hasRunOut ? { ...plan, repeat: { ...plan.repeat, count: events.length, until: null } } : plan;
 }
 
 /**

@@ -231,6 +231,14 @@ test('the last date of a series is put off past the series’ end, and invites m
     await omar.role('checkbox', /^Wen/).click();
     await omar.press('Invite 1 more');
     await expect(omar.role('group', '3 No reply')).toBeVisible();
+
+    await omar.press('Event options');
+    await omar.press('Invite more');
+    await omar.role('checkbox', /^Ada/).click();
+    await omar.page.getByText('This and following').click();
+    await omar.press('Invite 1 more');
+    await expect(omar.role('group', '4 No reply')).toBeVisible();
+    expect(await event.dates()).toMatchObject([{ revision: 0 }, { repeat: last.repeat }]);
 });
 
 test('a new start from a date that was moved alone adds no weekday to its series', async ({ world, atDesk }) => {
