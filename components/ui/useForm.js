@@ -28,7 +28,10 @@ export function useForm({ initial, schema, toInput = asTyped, draft: draftName, 
 
     function set(changes) {
         setRefused(null);
-        draft.setValue((current) => ({ ...current, ...changes }));
+        draft.setValue((current) => {
+            const isTouched = ([name, value]) => name in current || value !== initial[name];
+            return { ...current, ...Object.fromEntries(Object.entries(changes).filter(isTouched)) };
+        });
     }
 
     function reset() {

@@ -35,7 +35,7 @@ export function withStart({ lastStart, end, replyBy, repeat, beforeMove }, start
         end: move(end),
         replyBy: move(replyBy),
         repeat: chosen.repeat && followStart(chosen.repeat, chosen.date, start.date),
-        beforeMove: chosen,
+        beforeMove: start.date === chosen.date ? null : chosen,
     };
 }
 
