@@ -113,6 +113,16 @@ export function revise(events, plan, scope) {
     });
 }
 
+/** Leaves out each new date whose day the `series` has already, as an earlier date or one that was moved there. */
+export function withoutDoubles(revisions, series) {
+    const revised = (event) => revisions.find(({ before }) => before?.id === event.id)?.after ?? event;
+    const days = series
+        .map(revised)
+        .filter((event) => event.repeat)
+        .map(dateOf);
+    return revisions.filter(({ before, after }) => before || !days.includes(dateOf(after)));
+}
+
 export const isRetimed = ({ before, after }) => before.startsAt !== after.startsAt || before.endsAt !== after.endsAt;
 
 export const isCalledOff = ({ before, after }) => before.status === 'scheduled' && after.status === 'cancelled';

@@ -4,7 +4,7 @@ import { memberAction } from '../core/action.js';
 import { collectionOf, db, idFrom, read, readAll } from '../core/store.js';
 import { isNobody, readersOf } from '../domain/audience.js';
 import { fieldsOf, NOBODY_INVITED, occurrencesOf, planSchema } from '../domain/eventPlan.js';
-import { revise } from '../domain/eventRevision.js';
+import { revise, withoutDoubles } from '../domain/eventRevision.js';
 import { cancellationSchema, fromDateOn, scopeSchema } from '../domain/events.js';
 import { id } from '../domain/fields.js';
 import { ITEM_TYPES } from '../domain/items.js';
@@ -75,15 +75,15 @@ async function withExistingAudience(communityId, plan) {
     return { ...plan, audience };
 }
 
-/** The event that an action names, and after it the later dates of its series if the scope takes them in. */
+/** The `events` that an action reaches: the one that it names, then the later ones if the scope takes in its `series`. */
 async function readScope(call, transaction) {
     const event = await readManagedEvent(call, transaction);
-    if (!event.seriesId || call.input.scope === 'date') return [event];
+    if (!event.seriesId || call.input.scope === 'date') return { events: [event], series: [] };
     const series = await readAll(
         collectionOf(call.community.id, 'events').where('seriesId', '==', event.seriesId),
         transaction,
     );
-    return fromDateOn(event, series);
+    return { events: fromDateOn(event, series), series };
 }
 
 export const createEvent = memberAction(
@@ -115,9 +115,9 @@ export const editEvent = memberAction(
         const { eventId, scope, isCorrection, ...input } = call.input;
         const plan = await withExistingAudience(call.community.id, input);
         await db.runTransaction(async (transaction) => {
-            const events = await readScope(call, transaction);
+            const { events, series } = await readScope(call, transaction);
             const [{ createdBy, seriesId, revision }] = events;
-            const revisions = revise(events, plan, scope).map(({ before, after }, index) => ({
+            const revisions = withoutDoubles(revise(events, plan, scope), series).map(({ before, after }, index) => ({
                 before,
                 after: {
                     ...(before ?? {
@@ -140,11 +140,12 @@ export const editEvent = memberAction(
 
 export const cancelEvent = memberAction({ input: v.object({ eventId: id, ...cancellationSchema.entries }) }, (call) =>
     db.runTransaction(async (transaction) => {
-        const events = (await readScope(call, transaction)).filter((event) => event.status === 'scheduled');
+        const { events } = await readScope(call, transaction);
+        const scheduled = events.filter((event) => event.status === 'scheduled');
         const cancel = (before) => ({
             before,
             after: { ...before, status: 'cancelled', cancelReason: call.input.reason },
         });
-        await commitRevisions(transaction, call, events.map(cancel));
+        await commitRevisions(transaction, call, scheduled.map(cancel));
     }),
 );

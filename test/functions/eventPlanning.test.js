@@ -252,3 +252,10 @@ for (const [ending, repeat, longer] of [
         assert.deepEqual(await calendar(), ['04-27T18', '05-04T18', '05-11T18', '05-18T18', '05-25T18']);
     });
 }
+
+test('later dates that are brought forward past an earlier one do not double it', async () => {
+    const { event, calendar } = await arrange({ repeat: repeating(null, { until: '2027-04-27' }) });
+    const [, second] = await event.dates();
+    await event.edit({ eventId: second.id, scope: 'following', ...on('2027-04-13') });
+    assert.deepEqual(await calendar(), ['04-13T18', '04-20T18', '04-27T18']);
+});
